@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { closeSync, mkdirSync, mkdtempSync, openSync, rmSync } from 'node:fs';
+import { Socket } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Worker } from 'node:worker_threads';
+import { tryLock } from 'fs-native-extensions';
+import type { PoolConfig } from 'pg';
+import { workerPath } from '../../paths';
+import { SetupError } from '../../settings';
+import type { EmbeddedOptions } from './embedded.worker';
+
+export interface EmbeddedServer {
+  poolConfig: PoolConfig;
+  syncCount(): number;
+  stop(): Promise<void>;
+}
+
+/** Two processes on one folder would silently lose rows. The system drops this lock when its process dies. */
+function lockFolder(dataDir: string): () => void {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const file = openSync(join(dataDir, 'database.lock'), 'a+');
+  if (tryLock(file)) return () => closeSync(file);
+  closeSync(file);
+  throw new SetupError(`DATA_DIR: another server is using the embedded database in ${dataDir}`);
+}
+
+/** Starts PostgreSQL in a worker thread, in memory when there is no data folder. */
+export async function startEmbedded(dataDir: string | null): Promise<EmbeddedServer> {
+  const unlock = dataDir === null ? null : lockFolder(dataDir);
+  // The socket takes no password, so it lives in a folder that only this user can enter.
+  const socketFolder = mkdtempSync(join(tmpdir(), 'club-db-'));
+  const socketPath = process.platform === 'win32' ? `\\\\.\\pipe\\${randomUUID()}` : join(socketFolder, 'socket');
+  const syncs = new Int32Array(new SharedArrayBuffer(4));
+  const options: EmbeddedOptions = { folder: dataDir && join(dataDir, 'database'), socketPath, syncs };
+  const worker = new Worker(workerPath('embedded'), { workerData: options });
+  await once(worker, 'message');
+
+  function stream(): Socket {
+    const socket = new Socket();
+    return Object.assign(socket, { connect: () => Socket.prototype.connect.bind(socket)({ path: socketPath }) });
+  }
+
+  return {
+    // All connections share one session there, so more than one gives wrong results.
+    poolConfig: { stream, user: 'postgres', database: 'postgres', ssl: false, max: 1, idleTimeoutMillis: 0 },
+    syncCount: () => Atomics.load(syncs, 0),
+    async stop() {
+      worker.postMessage('stop');
+      await once(worker, 'message');
+      await worker.terminate();
+      rmSync(socketFolder, { recursive: true, force: true });
+      unlock?.();
+    },
+  };
+}

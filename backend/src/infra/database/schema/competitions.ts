@@ -1,0 +1,3 @@
+export const competitionsSql = 'select';
+
+export type CompetitionsTables = object;

@@ -1,0 +1,3 @@
+export const eventsSql = 'select';
+
+export type EventsTables = object;

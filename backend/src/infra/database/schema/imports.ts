@@ -1,0 +1,3 @@
+export const importsSql = 'select';
+
+export type ImportsTables = object;

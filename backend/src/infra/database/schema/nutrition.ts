@@ -1,0 +1,3 @@
+export const nutritionSql = 'select';
+
+export type NutritionTables = object;

@@ -1,0 +1,3 @@
+export const plansSql = 'select';
+
+export type PlansTables = object;

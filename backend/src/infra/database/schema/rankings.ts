@@ -1,0 +1,3 @@
+export const rankingsSql = 'select';
+
+export type RankingsTables = object;

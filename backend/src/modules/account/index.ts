@@ -1,0 +1,2 @@
+export { accountModule } from './routes';
+export { readUser } from './service';

@@ -1,0 +1,3 @@
+export { authModule } from './routes';
+export { signInAs } from './service';
+export { issueToken, revokeTokens } from './tokens';

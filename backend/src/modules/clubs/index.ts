@@ -1,0 +1,3 @@
+export { requireGroups, setGroups } from './groups';
+export { keepingAnAdmin } from './members';
+export { clubsModule } from './routes';

@@ -1,0 +1,3 @@
+import type { Module } from '../../http/route';
+
+export const competitionsModule: Module = { routes: [] };

@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+import { announce } from '../../infra/bus';
+import type { Db } from '../../infra/database/database';
+
+export interface Notice {
+  clubId: string;
+  userIds: string[];
+  /** Who caused it. They are not told, and the notice goes when their account does. */
+  actorId: string | null;
+  kind: 'reply' | 'opinion' | 'report' | 'feedback' | 'plan' | 'event' | 'competition' | 'result' | 'ranking' | 'member' | 'threshold';
+  title: string;
+  body: string;
+  /** The screen that it opens, such as `/threads/<id>`. */
+  path: string;
+  /** What can't wait also goes by e-mail. */
+  urgent?: boolean;
+}
+
+/** Puts a notice in each user's inbox, as part of the caller's transaction. */
+export async function notify(tx: Db, now: Date, { userIds, urgent = false, ...notice }: Notice): Promise<void> {
+  const recipients = [...new Set(userIds)].filter((userId) => userId !== notice.actorId);
+  if (recipients.length === 0) return;
+  const rows = recipients.map((userId) => ({ ...notice, id: randomUUID(), userId, mailDue: urgent, createdAt: now }));
+  await tx.insertInto('notices').values(rows).execute();
+  await announce(tx, ...recipients.map((userId) => ({ type: 'notice.created' as const, userId })));
+}

@@ -1,0 +1,2 @@
+export { savePhoto } from './photos';
+export { claimKey, deleteMedia, requireOwnPhotos, requireRoom, thumbnailName } from './store';

@@ -1,0 +1,3 @@
+import type { Module } from '../../http/route';
+
+export const personalDataModule: Module = { routes: [] };

@@ -1,0 +1,10 @@
+/** Reads a number typed with a decimal comma or point. Anything else is null. */
+export function parseDecimal(typed: string): number | null {
+  const trimmed = typed.trim();
+  return /^-?(\d+([.,]\d*)?|[.,]\d+)$/.test(trimmed) ? Number(trimmed.replace(',', '.')) : null;
+}
+
+export function roundTo(value: number, decimals: number): number {
+  const scale = 10 ** decimals;
+  return Math.round(value * scale) / scale;
+}
