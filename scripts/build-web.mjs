@@ -10,12 +10,17 @@ const output = inRoot('dist/web');
 
 /** Cuts each icon font down to the glyphs whose names stand as strings in the source. */
 async function subsetIconFonts(sources) {
-  const strings = new Set(sources.flatMap((path) => readFileSync(path, 'utf8').match(/(?<=['"])[a-z0-9-]+(?=['"])/g) ?? []));
+  const strings = new Set(
+    sources.flatMap((path) => readFileSync(path, 'utf8').match(/(?<=['"])[a-z0-9-]+(?=['"])/g) ?? []),
+  );
   for (const path of filesIn(output).filter((each) => each.endsWith('.ttf'))) {
     const family = basename(path).split('.')[0];
     const glyphs = require(`@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/${family}.json`);
     const used = Object.keys(glyphs).filter((name) => strings.has(name));
-    writeFileSync(path, await subsetFont(readFileSync(path), String.fromCodePoint(...used.map((name) => glyphs[name]))));
+    writeFileSync(
+      path,
+      await subsetFont(readFileSync(path), String.fromCodePoint(...used.map((name) => glyphs[name]))),
+    );
   }
 }
 
@@ -27,14 +32,25 @@ function precompress() {
 
 export async function buildWeb() {
   const sources = filesIn(inRoot('frontend/app'), inRoot('frontend/src'), inRoot('core/src'));
-  const setUp = ['package-lock.json', 'scripts', 'frontend/assets', 'frontend/public', 'frontend/app.config.ts', 'frontend/metro.config.js'];
-  await whenStale(inRoot('dist/web.stamp'), [...sources, ...filesIn(...setUp.map((path) => inRoot(path)))], async () => {
-    console.log('Building the web app…');
-    run('npx expo export --platform web --output-dir ../dist/web', {
-      cwd: inRoot('frontend'),
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    });
-    await subsetIconFonts(sources);
-    precompress();
-  });
+  const setUp = [
+    'package-lock.json',
+    'scripts',
+    'frontend/assets',
+    'frontend/public',
+    'frontend/app.config.ts',
+    'frontend/metro.config.js',
+  ];
+  await whenStale(
+    inRoot('dist/web.stamp'),
+    [...sources, ...filesIn(...setUp.map((path) => inRoot(path)))],
+    async () => {
+      console.log('Building the web app…');
+      run('npx expo export --platform web --output-dir ../dist/web', {
+        cwd: inRoot('frontend'),
+        env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      });
+      await subsetIconFonts(sources);
+      precompress();
+    },
+  );
 }

@@ -17,7 +17,9 @@ export function run(command, { cwd = root, env } = {}) {
 /** The files at or below the paths, without tests. */
 export function filesIn(...paths) {
   return paths
-    .flatMap((path) => (statSync(path).isDirectory() ? readdirSync(path, { recursive: true }).map((name) => join(path, name)) : path))
+    .flatMap((path) =>
+      statSync(path).isDirectory() ? readdirSync(path, { recursive: true }).map((name) => join(path, name)) : path,
+    )
     .filter((path) => statSync(path).isFile() && !/\.test\.tsx?$/.test(path))
     .sort();
 }

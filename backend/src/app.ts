@@ -25,7 +25,12 @@ function contentPolicy({ mapboxToken }: Settings): Record<string, string[]> {
     imgSrc: [self, 'blob:', 'data:'],
     fontSrc: [self],
     manifestSrc: [self],
-    connectSrc: [self, 'blob:', 'data:', ...(mapboxToken ? ['https://api.mapbox.com', 'https://*.tiles.mapbox.com'] : [])],
+    connectSrc: [
+      self,
+      'blob:',
+      'data:',
+      ...(mapboxToken ? ['https://api.mapbox.com', 'https://*.tiles.mapbox.com'] : []),
+    ],
     workerSrc: [self, ...(mapboxToken ? ['blob:'] : [])],
     baseUri: ["'none'"],
     formAction: [self],
@@ -66,7 +71,12 @@ export async function buildApp(services: Services, modules: Module[] = MODULES):
     contentSecurityPolicy: { useDefaults: false, directives: contentPolicy(settings) },
     strictTransportSecurity: settings.publicUrl.startsWith('https:') && { includeSubDomains: false },
   });
-  await app.register(compress, { encodings: ['gzip'], threshold: 4096, zlibOptions: { level: 3 }, globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 4096,
+    zlibOptions: { level: 3 },
+    globalDecompression: false,
+  });
   // Each upload route sets its own size limit: see `openUpload`.
   await app.register(multipart, { limits: { fileSize: Infinity, files: 1, fields: 20, fieldSize: 1024 } });
   await documentApi(app);

@@ -13,7 +13,11 @@ export async function serve(services: Services, modules: Module[]): Promise<void
   services.jobs.schedule(modules.flatMap((module) => module.jobs ?? []));
 
   let stopping: Promise<void> | undefined;
-  const stop = (): void => void (stopping ??= app.close().then(() => services.close()).then(() => process.exit(0)));
+  const stop = (): void =>
+    void (stopping ??= app
+      .close()
+      .then(() => services.close())
+      .then(() => process.exit(0)));
   process.on('SIGINT', stop).on('SIGTERM', stop);
 }
 

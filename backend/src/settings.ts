@@ -10,7 +10,10 @@ const variables = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('./data'),
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database').optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
+    .optional(),
   PUBLIC_URL: url(/^https?$/, 'https://club.example.org')
     .refine((value) => URL.parse(value)?.pathname === '/', 'must be an address without a path')
     .optional(),
@@ -52,7 +55,9 @@ export function readSettings(environment: Record<string, string | undefined>): S
   const env = parsed.data;
   const publicUrl = new URL(env.PUBLIC_URL ?? `http://localhost:${env.PORT}`).origin;
   if (!env.SMTP_URL && !env.PRINT_MAIL && !isLoopback(publicUrl)) {
-    throw new SetupError('SMTP_URL: set it, or set PRINT_MAIL=true to have sign-in links printed here instead of mailed');
+    throw new SetupError(
+      'SMTP_URL: set it, or set PRINT_MAIL=true to have sign-in links printed here instead of mailed',
+    );
   }
   if (env.SMTP_URL && !env.MAIL_FROM) throw new SetupError('MAIL_FROM: set it together with SMTP_URL');
   return {

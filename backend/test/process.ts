@@ -32,10 +32,14 @@ export async function startProcess(environment = {}, program = packagePath('dist
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
 
   const printed = (text, seconds = undefined) =>
-    until(`"${text}" from the server`, () => {
-      if (child.exitCode !== null) throw new Error(`The server ended: ${output}`);
-      return output.includes(text);
-    }, seconds);
+    until(
+      `"${text}" from the server`,
+      () => {
+        if (child.exitCode !== null) throw new Error(`The server ended: ${output}`);
+        return output.includes(text);
+      },
+      seconds,
+    );
   await printed('Ready');
 
   const read = new Map();
@@ -43,7 +47,15 @@ export async function startProcess(environment = {}, program = packagePath('dist
   async function mailTo(email) {
     const index = read.get(email) ?? 0;
     read.set(email, index + 1);
-    return until(`mail to ${email}`, () => output.split('\n').slice(0, -1).filter((line) => line.startsWith(`Mail to ${email}`))[index], 15);
+    return until(
+      `mail to ${email}`,
+      () =>
+        output
+          .split('\n')
+          .slice(0, -1)
+          .filter((line) => line.startsWith(`Mail to ${email}`))[index],
+      15,
+    );
   }
 
   async function stop(signal = 'SIGTERM') {

@@ -14,7 +14,12 @@ import { onRealPostgres, scratchDatabase, scratchFolder } from './scratch';
 export async function startTestServer(environment = {}) {
   const folder = scratchFolder();
   const database = onRealPostgres ? await scratchDatabase() : null;
-  const settings = readSettings({ DATA_DIR: folder.path, LOG_LEVEL: 'error', ...environment });
+  const settings = readSettings({
+    DATA_DIR: folder.path,
+    LOG_LEVEL: 'error',
+    TRUSTED_PROXIES: '127.0.0.1',
+    ...environment,
+  });
   const mails = [];
   const clock = movableClock();
   const services = await openServices(settings, {

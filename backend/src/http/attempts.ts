@@ -27,5 +27,9 @@ export async function countAttempt({ db, clock }: Services, key: string, max: nu
 
 /** Takes back an attempt that turned out not to count. Counting first keeps parallel guesses within the limit. */
 export async function forgiveAttempt({ db }: Services, key: string): Promise<void> {
-  await db.updateTable('attempts').set({ count: sql`count - 1` }).where('keyHash', '=', sha256(key)).execute();
+  await db
+    .updateTable('attempts')
+    .set({ count: sql`count - 1` })
+    .where('keyHash', '=', sha256(key))
+    .execute();
 }

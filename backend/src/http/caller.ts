@@ -21,7 +21,15 @@ export async function identify({ db, clock }: Services, token: string | undefine
   const row = await db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.userId')
-    .select(['users.id', 'email', 'timeZone', 'deletionRequestedAt', 'tokens.id as tokenId', 'kind as tokenKind', 'lastUsedAt'])
+    .select([
+      'users.id',
+      'email',
+      'timeZone',
+      'deletionRequestedAt',
+      'tokens.id as tokenId',
+      'kind as tokenKind',
+      'lastUsedAt',
+    ])
     .where('hash', '=', sha256(token))
     .executeTakeFirst();
   const idleMs = row ? now.getTime() - Date.parse(row.lastUsedAt) : Infinity;

@@ -23,7 +23,8 @@ export async function createOnce<T extends keyof Tables>(
     .onConflict((clash) => clash.expression(sql`id`).doNothing())
     .executeTakeFirstOrThrow();
   if (numInsertedOrUpdatedRows) return { id: row.id, created: true };
-  const own = await sql`select from ${sql.table(table)} where id = ${row.id} and ${sql.ref(owner)} = ${row[owner]}`.execute(db);
+  const own =
+    await sql`select from ${sql.table(table)} where id = ${row.id} and ${sql.ref(owner)} = ${row[owner]}`.execute(db);
   if (own.rows.length === 0) throw idTaken();
   return { id: row.id, created: false };
 }

@@ -14,7 +14,8 @@ function refusalFor(error: FastifyError): Refusal {
   // PostgreSQL's class 22 is a value that it cannot hold, and 23503 a record deleted while this request ran.
   if (/^22...$/.test(code)) return invalid('request', 'Holds a value that cannot be stored');
   if (code === '23503') return conflict('gone', 'Something that this refers to no longer exists');
-  if (DISK_FULL.test(code)) return new Refusal(507, 'disk_full', 'The server’s disk is full, so nothing was saved. Tell whoever runs it.');
+  if (DISK_FULL.test(code))
+    return new Refusal(507, 'disk_full', 'The server’s disk is full, so nothing was saved. Tell whoever runs it.');
   if (DATABASE_AWAY.test(code) || PG_CLIENT_AWAY.test(message)) {
     return new Refusal(503, 'database_unavailable', 'The server cannot reach its database. Try again in a moment.');
   }

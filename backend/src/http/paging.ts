@@ -31,5 +31,8 @@ export function keysetPage<T>(rows: T[], limit: number, positionOf: (row: T) => 
 /** A page of a list that is short enough to be worked out whole. */
 export function slicePage<T>(all: T[], { cursor, limit }: PageRequest): Page<T> {
   const start = readCursor(z.int().nonnegative(), cursor) ?? 0;
-  return { items: all.slice(start, start + limit), nextCursor: start + limit < all.length ? encode(start + limit) : null };
+  return {
+    items: all.slice(start, start + limit),
+    nextCursor: start + limit < all.length ? encode(start + limit) : null,
+  };
 }

@@ -63,7 +63,10 @@ function define<Admitted extends object>(
         const { params, query, body } = request;
         const answer = await handle({ params, query, body, request, ...admissions.get(request) } as never, services);
         if (answer instanceof Download) return sendDownload(reply, answer);
-        return reply.header('cache-control', 'no-store').code(endpoint.response ? 200 : 204).send(endpoint.response && answer);
+        return reply
+          .header('cache-control', 'no-store')
+          .code(endpoint.response ? 200 : 204)
+          .send(endpoint.response && answer);
       },
     });
   return { endpoint, who, register };
@@ -77,7 +80,8 @@ export function route<E extends Endpoint, Grant>(
 ): Route {
   async function admit(request: FastifyRequest, services: Services): Promise<{ caller: Caller; grant: Grant }> {
     const caller = await identify(services, /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1]);
-    if (caller.tokenKind === 'uploadKey' && !access.admitsUploadKey) throw forbidden('An upload key can only upload workouts');
+    if (caller.tokenKind === 'uploadKey' && !access.admitsUploadKey)
+      throw forbidden('An upload key can only upload workouts');
     if (caller.deletionRequestedAt && !access.admitsPendingDeletion) {
       throw new Refusal(403, 'deletion_pending', 'This account is about to be deleted. Cancel that to use it again.');
     }
@@ -89,6 +93,9 @@ export function route<E extends Endpoint, Grant>(
 
 export const ANYONE = 'anyone';
 
-export function publicRoute<E extends Endpoint>(endpoint: E, handle: (input: Input<E>, services: Services) => Answer<E>): Route {
+export function publicRoute<E extends Endpoint>(
+  endpoint: E,
+  handle: (input: Input<E>, services: Services) => Answer<E>,
+): Route {
   return define(endpoint, ANYONE, async () => ({}), handle);
 }

@@ -24,11 +24,17 @@ const ENVELOPE_BYTES = 16_384;
 export async function openUpload<T extends z.ZodType>(request: FastifyRequest, form: T): Promise<Upload<z.output<T>>> {
   const part = request.isMultipart() ? await request.file().catch(() => undefined) : undefined;
   if (!part) throw invalid('file', 'Send a multipart form with the file as its last part');
-  const fields = Object.entries(part.fields).flatMap(([name, field]) => (field && 'value' in field && field.value !== '' ? [[name, field.value]] : []));
+  const fields = Object.entries(part.fields).flatMap(([name, field]) =>
+    field && 'value' in field && field.value !== '' ? [[name, field.value]] : [],
+  );
   const file: Readable = part.file;
   return {
     fields: validated(form, Object.fromEntries(fields)),
-    fileName: part.filename.replace(/\p{Cc}/gu, '').slice(-200).toWellFormed() || 'file',
+    fileName:
+      part.filename
+        .replace(/\p{Cc}/gu, '')
+        .slice(-200)
+        .toWellFormed() || 'file',
     async *chunks(limit) {
       if (Number(request.headers['content-length']) > limit.bytes + ENVELOPE_BYTES) throw tooLarge(limit.message);
       let bytes = 0;

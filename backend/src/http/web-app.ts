@@ -9,7 +9,13 @@ const PUBLIC = { config: { who: ANYONE }, schema: { hide: true }, compress: fals
 
 /** Serves the built web app under /app/. Every screen's address gives the same page. */
 export async function serveWebApp(app: FastifyInstance): Promise<void> {
-  await app.register(fastifyStatic, { root: packagePath('dist/web'), serve: false, preCompressed: true, cacheControl: false, suppressWarning: true });
+  await app.register(fastifyStatic, {
+    root: packagePath('dist/web'),
+    serve: false,
+    preCompressed: true,
+    cacheControl: false,
+    suppressWarning: true,
+  });
   for (const path of ['/', '/app']) app.get(path, PUBLIC, (_request, reply) => reply.redirect('/app/'));
   app.get<{ Params: { '*': string } }>('/app/*', PUBLIC, (request, reply) => {
     const path = request.params['*'];

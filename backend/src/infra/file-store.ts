@@ -30,7 +30,10 @@ export function createFileStore(folder: string): FileStore {
       const partial = `${path}.${randomUUID()}.partial`;
       await mkdir(dirname(path), { recursive: true, mode: 0o700 });
       try {
-        await pipeline(content instanceof Uint8Array ? [content] : content, createWriteStream(partial, { flush: true }));
+        await pipeline(
+          content instanceof Uint8Array ? [content] : content,
+          createWriteStream(partial, { flush: true }),
+        );
         await rename(partial, path);
       } catch (error) {
         await rm(partial, { force: true });

@@ -34,13 +34,19 @@ export function createJobRunner(services: () => Services): JobRunner {
     const taken = await db
       .insertInto('jobLeases')
       .values({ name: job.name, until: leaseEnd })
-      .onConflict((conflict) => conflict.column('name').doUpdateSet({ until: leaseEnd }).where('jobLeases.until', '<', sql<string>`now()`))
+      .onConflict((conflict) =>
+        conflict
+          .column('name')
+          .doUpdateSet({ until: leaseEnd })
+          .where('jobLeases.until', '<', sql<string>`now()`),
+      )
       .returning('name')
       .executeTakeFirst();
     if (!taken) return;
     const renew = db.updateTable('jobLeases').set({ until: leaseEnd }).where('name', '=', job.name);
     const renewal = setInterval(
-      () => void renew.execute().catch((error: unknown) => log.warn({ err: error, job: job.name }, 'lease not renewed')),
+      () =>
+        void renew.execute().catch((error: unknown) => log.warn({ err: error, job: job.name }, 'lease not renewed')),
       (LEASE_SEC * 1000) / 3,
     );
     try {
@@ -62,7 +68,9 @@ export function createJobRunner(services: () => Services): JobRunner {
     run.done = (async () => {
       while (run.again && !stopping.signal.aborted) {
         run.again = false;
-        await runLeased(job).catch((error: unknown) => services().log.error({ err: error, job: job.name }, 'job failed'));
+        await runLeased(job).catch((error: unknown) =>
+          services().log.error({ err: error, job: job.name }, 'job failed'),
+        );
       }
       running.delete(job.name);
     })();

@@ -1,7 +1,8 @@
 import type { FastifyRequest } from 'fastify';
 import { pino, type DestinationStream, type Logger } from 'pino';
 
-const withoutAddresses = (text: string | undefined): string | undefined => text?.replace(/[^\s<>"'(]+@[^\s<>"')]+/g, '[address]');
+const withoutAddresses = (text: string | undefined): string | undefined =>
+  text?.replace(/[^\s<>"'(]+@[^\s<>"')]+/g, '[address]');
 
 /** JSON lines that name a request's route and an error's cause, and hold no token, e-mail or IP address. */
 export function createLog(level: string, destination?: DestinationStream): Logger {

@@ -23,5 +23,7 @@ export function createMailer({ smtpUrl, mailFrom }: Settings): Mailer {
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
-  return { send: async ({ to, subject, text }) => void (await transport.sendMail({ from: mailFrom, to, subject, text })) };
+  return {
+    send: async ({ to, subject, text }) => void (await transport.sendMail({ from: mailFrom, to, subject, text })),
+  };
 }

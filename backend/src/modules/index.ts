@@ -20,4 +20,25 @@ import { squadModule } from './squad';
 import { thresholdsModule } from './thresholds';
 import { uploadsModule } from './uploads';
 
-export const MODULES: Module[] = [operationsModule, authModule, accountModule, thresholdsModule, clubsModule, uploadsModule, sessionsModule, importsModule, analyticsModule, plansModule, squadModule, feedModule, realtimeModule, inboxModule, eventsModule, competitionsModule, rankingsModule, nutritionModule, healthModule, personalDataModule, ];
+export const MODULES: Module[] = [
+  operationsModule,
+  authModule,
+  accountModule,
+  thresholdsModule,
+  clubsModule,
+  uploadsModule,
+  sessionsModule,
+  importsModule,
+  analyticsModule,
+  plansModule,
+  squadModule,
+  feedModule,
+  realtimeModule,
+  inboxModule,
+  eventsModule,
+  competitionsModule,
+  rankingsModule,
+  nutritionModule,
+  healthModule,
+  personalDataModule,
+];

@@ -31,7 +31,10 @@ export const weekOf = (day: Day): DayRange => ({ from: mondayOf(day), to: addDay
 export const monthOf = (day: Day): DayRange => ({ from: monthStart(day), to: addDays(monthStart(day, 1), -1) });
 
 /** The whole weeks that a calendar shows for the day's month. */
-export const monthGridOf = (day: Day): DayRange => ({ from: mondayOf(monthStart(day)), to: weekOf(monthOf(day).to).to });
+export const monthGridOf = (day: Day): DayRange => ({
+  from: mondayOf(monthStart(day)),
+  to: weekOf(monthOf(day).to).to,
+});
 
 /** The `count` days that end on `to` and include it. */
 export const lastDays = (count: number, to: Day): DayRange => ({ from: addDays(to, 1 - count), to });

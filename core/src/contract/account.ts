@@ -12,8 +12,16 @@ export const thresholdValues = z.object({
   maxHr: whole(100, 240),
   restingHr: whole(25, 120),
   ftpW: whole(30, 700).nullable(),
-  thresholdPaceSecPerKm: z.int('Enter a pace such as 4:45').min(120, 'At least 2:00').max(900, 'At most 15:00').nullable(),
-  swimThresholdSecPer100m: z.int('Enter a pace such as 1:45').min(45, 'At least 0:45').max(360, 'At most 6:00').nullable(),
+  thresholdPaceSecPerKm: z
+    .int('Enter a pace such as 4:45')
+    .min(120, 'At least 2:00')
+    .max(900, 'At most 15:00')
+    .nullable(),
+  swimThresholdSecPer100m: z
+    .int('Enter a pace such as 1:45')
+    .min(45, 'At least 0:45')
+    .max(360, 'At most 6:00')
+    .nullable(),
 });
 
 /** An athlete's thresholds on one day. */

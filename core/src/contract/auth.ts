@@ -4,11 +4,19 @@ import { role } from './clubs';
 import { endpoint } from './endpoint';
 import { requiredText } from './fields';
 
-export const email = z.string('Enter your e-mail address').trim().toLowerCase().max(254).pipe(z.email('Enter an e-mail address'));
+export const email = z
+  .string('Enter your e-mail address')
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email('Enter an e-mail address'));
 
 export const linkRequest = z.object({ email });
 export const codeProof = z.object({ email, code: requiredText(20) });
-export const signInProof = z.union([z.object({ token: requiredText(200) }), codeProof], 'Send token, or email and code');
+export const signInProof = z.union(
+  [z.object({ token: requiredText(200) }), codeProof],
+  'Send token, or email and code',
+);
 export type SignInProof = z.infer<typeof signInProof>;
 
 export const signedIn = z.object({ token: z.string(), user });

@@ -11,7 +11,9 @@ const inSupportedYears = (value: string): boolean => value >= '1900' && value < 
 const YEARS = 'Choose a date between 1900 and 2199';
 
 export const day = z.iso.date('Choose a date').refine(inSupportedYears, YEARS);
-export const instant = z.iso.datetime({ offset: true, error: 'Choose a date and time' }).refine(inSupportedYears, YEARS);
+export const instant = z.iso
+  .datetime({ offset: true, error: 'Choose a date and time' })
+  .refine(inSupportedYears, YEARS);
 
 /** A time on a wall clock, `2027-03-28T09:00`, which means an instant only together with a zone. */
 export const wallTime = z.iso

@@ -19,7 +19,12 @@ export async function listenOnPool(pool: pg.Pool, channel: string, receive: Rece
 }
 
 /** Listens on a connection of its own, and comes back after the database was away. Returns how to stop. */
-export async function listenApart(config: pg.ClientConfig, channel: string, receive: Receiver, log: Logger): Promise<() => Promise<void>> {
+export async function listenApart(
+  config: pg.ClientConfig,
+  channel: string,
+  receive: Receiver,
+  log: Logger,
+): Promise<() => Promise<void>> {
   let client: pg.Client;
   let retry: NodeJS.Timeout | undefined;
   let stopped = false;

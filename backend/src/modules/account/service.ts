@@ -12,13 +12,19 @@ async function clubsOf(db: Db, userId: string): Promise<MyClub[]> {
   const rows = await db
     .selectFrom('memberships as m')
     .innerJoin('clubs', 'clubs.id', 'm.clubId')
-    .leftJoin('currentMembers as c', (join) => join.onRef('c.clubId', '=', 'm.clubId').onRef('c.userId', '=', 'm.userId'))
+    .leftJoin('currentMembers as c', (join) =>
+      join.onRef('c.clubId', '=', 'm.clubId').onRef('c.userId', '=', 'm.userId'),
+    )
     .select(['clubs.id', 'clubs.name', 'clubs.timeZone', 'm.role', 'm.status', 'c.coaches'])
     .where('m.userId', '=', userId)
     .where('m.status', '!=', 'removed')
     .orderBy('m.joinedAt')
     .execute();
-  return rows.map(({ status, coaches, ...club }) => ({ ...club, coaches: coaches === true, awaitingApproval: status === 'pending' }));
+  return rows.map(({ status, coaches, ...club }) => ({
+    ...club,
+    coaches: coaches === true,
+    awaitingApproval: status === 'pending',
+  }));
 }
 
 export async function readUser(db: Db, id: string, now: Date): Promise<User> {
@@ -27,7 +33,12 @@ export async function readUser(db: Db, id: string, now: Date): Promise<User> {
     thresholdHistory(db, id),
     clubsOf(db, id),
   ]);
-  return { ...row, ...thresholdsOn(history, dayIn(row.timeZone, now)), utcOffsetMin: utcOffsetMin(row.timeZone, now), clubs };
+  return {
+    ...row,
+    ...thresholdsOn(history, dayIn(row.timeZone, now)),
+    utcOffsetMin: utcOffsetMin(row.timeZone, now),
+    clubs,
+  };
 }
 
 export function updateProfile({ db, clock }: Services, caller: Caller, changes: ProfileChanges): Promise<User> {
@@ -38,7 +49,13 @@ export function updateProfile({ db, clock }: Services, caller: Caller, changes: 
   return db.transaction().execute(async (tx) => {
     const columns = { name, birthYear, sex, timeZone, shareToAllClubs, shareHealthWithCoaches, urgentMail };
     await tx.updateTable('users').set(columns).where('id', '=', caller.id).execute();
-    await recordThresholds(tx, { userId: caller.id, enteredBy: caller.id, today: dayIn(timeZone, now), effectiveFrom, values: changes });
+    await recordThresholds(tx, {
+      userId: caller.id,
+      enteredBy: caller.id,
+      today: dayIn(timeZone, now),
+      effectiveFrom,
+      values: changes,
+    });
     return readUser(tx, caller.id, now);
   });
 }

@@ -33,7 +33,10 @@ test('a link lasts ten minutes, and a newer one leaves it valid', async () => {
 });
 
 test('the code works in any letter case, until five wrong ones were tried', async () => {
-  for (const [wrongTries, status] of [[4, 200], [5, 401]]) {
+  for (const [wrongTries, status] of [
+    [4, 200],
+    [5, 401],
+  ]) {
     const { email, code } = await askForLink();
     for (let index = 0; index < wrongTries; index++) expect(await verify({ email, code: 'WRONG1' })).toBe(401);
     expect(await verify({ email: email.toUpperCase(), code: code.toLowerCase() })).toBe(status);

@@ -6,7 +6,10 @@ import { revokeTokens } from './tokens';
 
 export const authModule: Module = {
   routes: [
-    publicRoute(authApi.options, async (_input, { settings }) => ({ demo: settings.demo, mailIsPrinted: !settings.smtpUrl })),
+    publicRoute(authApi.options, async (_input, { settings }) => ({
+      demo: settings.demo,
+      mailIsPrinted: !settings.smtpUrl,
+    })),
     publicRoute(authApi.link, async ({ body, request }, services) => {
       await sendLink(services, body.email, request.ip);
       return { sent: true as const };

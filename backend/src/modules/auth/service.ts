@@ -29,12 +29,17 @@ export async function sendLink(services: Services, email: string, ip: string): P
   await countAttempt(services, `links to ${email}`, 5, 'sign-in links to one address');
   const [token, code] = [newSecret(), newCode(6)];
   const expiresAt = new Date(clock.now().getTime() + LINK_MINUTES * 60_000);
-  await db.insertInto('signInLinks').values({ tokenHash: sha256(token), codeHash: sha256(code), email, expiresAt }).execute();
+  await db
+    .insertInto('signInLinks')
+    .values({ tokenHash: sha256(token), codeHash: sha256(code), email, expiresAt })
+    .execute();
   // The token follows a #, which browsers do not send, so that no log or link scanner gets it from a request.
-  await mailer.send(signInMail(email, `${settings.publicUrl}/app/verify#token=${token}`, code)).catch((error: unknown) => {
-    log.error({ err: error }, 'a sign-in mail could not be sent: check SMTP_URL with the test-mail command');
-    throw new Refusal(502, 'mail_failed', 'The server could not send the mail. Try again, or tell whoever runs it.');
-  });
+  await mailer
+    .send(signInMail(email, `${settings.publicUrl}/app/verify#token=${token}`, code))
+    .catch((error: unknown) => {
+      log.error({ err: error }, 'a sign-in mail could not be sent: check SMTP_URL with the test-mail command');
+      throw new Refusal(502, 'mail_failed', 'The server could not send the mail. Try again, or tell whoever runs it.');
+    });
 }
 
 /** Spends the link that the proof belongs to, and gives its address. */
@@ -68,7 +73,11 @@ export async function signInAs({ db, clock }: Services, email: string): Promise<
 export async function verify(services: Services, proof: SignInProof): Promise<SignedIn> {
   const email = await spendLink(services.db, proof, services.clock.now());
   if (email) return signInAs(services, email);
-  throw unauthorized('token' in proof ? 'This link has expired or was already used' : `This code is wrong, expired or already used. A mail allows ${MAX_WRONG_CODES} tries.`);
+  throw unauthorized(
+    'token' in proof
+      ? 'This link has expired or was already used'
+      : `This code is wrong, expired or already used. A mail allows ${MAX_WRONG_CODES} tries.`,
+  );
 }
 
 export const forgetExpiredJob: Job = {

@@ -6,7 +6,10 @@ import type { Caller } from '../../http/caller';
 /** Makes a token. Only its hash is stored, so this is the one time that it can be read. */
 export async function issueToken(db: Db, userId: string, kind: Caller['tokenKind'], now: Date): Promise<string> {
   const token = newSecret();
-  await db.insertInto('tokens').values({ userId, kind, hash: sha256(token), createdAt: now, lastUsedAt: now }).execute();
+  await db
+    .insertInto('tokens')
+    .values({ userId, kind, hash: sha256(token), createdAt: now, lastUsedAt: now })
+    .execute();
   return token;
 }
 

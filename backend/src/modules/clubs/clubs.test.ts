@@ -21,7 +21,9 @@ test('joining takes any letter case, and is announced on the bus', async () => {
   const [club, user] = [await server.newClub(), await server.newUser()];
   const heard = [];
   server.services.bus.subscribe((event) => heard.push(event));
-  expect(await user.post('/clubs/join', { inviteCode: club.inviteCode.toLowerCase() })).toMatchObject({ role: 'athlete' });
+  expect(await user.post('/clubs/join', { inviteCode: club.inviteCode.toLowerCase() })).toMatchObject({
+    role: 'athlete',
+  });
   await vi.waitFor(() => expect(heard).toContainEqual({ type: 'access.changed', userId: user.id }));
 });
 

@@ -21,10 +21,20 @@ export function foundClub({ db, clock, settings }: Services, caller: Caller, clu
   }
   const [now, timeZone] = [clock.now(), checkedTimeZone(club.timeZone ?? caller.timeZone)];
   return db.transaction().execute(async (tx) => {
-    const row = { ...club, sports: [...new Set(club.sports)], timeZone, inviteCode: newCode(8), createdBy: caller.id, createdAt: now };
+    const row = {
+      ...club,
+      sports: [...new Set(club.sports)],
+      timeZone,
+      inviteCode: newCode(8),
+      createdBy: caller.id,
+      createdAt: now,
+    };
     const { id, created } = await createOnce(tx, 'clubs', 'createdBy', row);
     if (created) {
-      await tx.insertInto('memberships').values({ clubId: id, userId: caller.id, role: 'admin', alsoCoaches: true, joinedAt: now }).execute();
+      await tx
+        .insertInto('memberships')
+        .values({ clubId: id, userId: caller.id, role: 'admin', alsoCoaches: true, joinedAt: now })
+        .execute();
       await announce(tx, { type: 'access.changed', userId: caller.id });
     }
     return readClub(tx, id, requireRank(await findMember(tx, id, caller.id), 'member'));

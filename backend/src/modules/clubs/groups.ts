@@ -7,7 +7,13 @@ import { forbidden } from '../../http/refusal';
 import type { Db } from '../../infra/database/database';
 
 export const listGroups = (db: Db, clubId: string): Promise<Group[]> =>
-  db.selectFrom('groups').select(['id', 'clubId', 'name']).where('clubId', '=', clubId).orderBy('name').orderBy('id').execute();
+  db
+    .selectFrom('groups')
+    .select(['id', 'clubId', 'name'])
+    .where('clubId', '=', clubId)
+    .orderBy('name')
+    .orderBy('id')
+    .execute();
 
 /** Refuses a group that is not this club's. */
 export async function requireGroups(db: Db, clubId: string, groupIds: string[]): Promise<void> {
@@ -16,7 +22,11 @@ export async function requireGroups(db: Db, clubId: string, groupIds: string[]):
 }
 
 export async function createGroup(db: Db, admin: Member, group: { id?: string; name: string }): Promise<Group> {
-  const { id } = await createOnce(db, 'groups', 'createdBy', { ...group, clubId: admin.clubId, createdBy: admin.userId });
+  const { id } = await createOnce(db, 'groups', 'createdBy', {
+    ...group,
+    clubId: admin.clubId,
+    createdBy: admin.userId,
+  });
   return db.selectFrom('groups').select(['id', 'clubId', 'name']).where('id', '=', id).executeTakeFirstOrThrow();
 }
 
@@ -31,7 +41,12 @@ export async function setGroups(tx: Db, clubId: string, userId: string, groupIds
     .where('groupId', 'in', tx.selectFrom('groups').select('id').where('clubId', '=', clubId))
     .where(sql<boolean>`group_id != all(${groupIds}::uuid[])`)
     .execute();
-  const stays = await tx.selectFrom('groupMembers').select('groupId').where('userId', '=', userId).where('leftOn', 'is', null).execute();
+  const stays = await tx
+    .selectFrom('groupMembers')
+    .select('groupId')
+    .where('userId', '=', userId)
+    .where('leftOn', 'is', null)
+    .execute();
   const joining = [...new Set(groupIds)].filter((id) => !stays.some((stay) => stay.groupId === id));
   if (joining.length === 0) return;
   await tx

@@ -17,7 +17,16 @@ function selectMemberships(db: Db, clubId: string, withEmail: boolean) {
   return db
     .selectFrom('memberships as m')
     .innerJoin('users as u', 'u.id', 'm.userId')
-    .select(['m.id', 'm.clubId', 'm.userId', 'm.role', 'm.alsoCoaches', 'm.status', 'm.joinedAt', groupIds.as('groupIds')])
+    .select([
+      'm.id',
+      'm.clubId',
+      'm.userId',
+      'm.role',
+      'm.alsoCoaches',
+      'm.status',
+      'm.joinedAt',
+      groupIds.as('groupIds'),
+    ])
     .select(sql<string>`coalesce(u.name, 'New member')`.as('name'))
     .select(sql<string | null>`case when ${withEmail} then u.email end`.as('email'))
     .where('m.clubId', '=', clubId)
@@ -25,7 +34,11 @@ function selectMemberships(db: Db, clubId: string, withEmail: boolean) {
 }
 
 export const listMembers = (db: Db, viewer: Member): Promise<Membership[]> =>
-  selectMemberships(db, viewer.clubId, viewer.role === 'admin').where('m.status', '=', 'active').orderBy(sql`lower(u.name)`).orderBy('m.id').execute();
+  selectMemberships(db, viewer.clubId, viewer.role === 'admin')
+    .where('m.status', '=', 'active')
+    .orderBy(sql`lower(u.name)`)
+    .orderBy('m.id')
+    .execute();
 
 const readMembership = async (db: Db, clubId: string, userId: string): Promise<Membership> =>
   found(await selectMemberships(db, clubId, true).where('m.userId', '=', userId).executeTakeFirst(), 'member');
@@ -34,7 +47,11 @@ export async function joinClub(services: Services, userId: string, inviteCode: s
   const { db, clock } = services;
   const attempts = `invite codes of ${userId}`;
   await countAttempt(services, attempts, 10, 'wrong invite codes');
-  const club = await db.selectFrom('clubs').select('id').where('inviteCode', '=', normalCode(inviteCode)).executeTakeFirst();
+  const club = await db
+    .selectFrom('clubs')
+    .select('id')
+    .where('inviteCode', '=', normalCode(inviteCode))
+    .executeTakeFirst();
   if (!club) throw new Refusal(404, 'not_found', 'No club has this code', 'inviteCode');
   await forgiveAttempt(services, attempts);
   await db
@@ -43,7 +60,8 @@ export async function joinClub(services: Services, userId: string, inviteCode: s
     .onConflict((clash) => clash.doNothing())
     .execute();
   const membership = await readMembership(db, club.id, userId);
-  if (membership.status === 'removed') throw forbidden('You were removed from this club. Ask an admin to let you back in.');
+  if (membership.status === 'removed')
+    throw forbidden('You were removed from this club. Ask an admin to let you back in.');
   await announce(db, { type: 'access.changed', userId });
   return membership;
 }
@@ -51,7 +69,12 @@ export async function joinClub(services: Services, userId: string, inviteCode: s
 /** Runs a change to a club's members, and undoes it if it leaves members without an admin. */
 export async function keepingAnAdmin<T>(tx: Db, clubId: string, change: () => Promise<T>): Promise<T> {
   // The lock keeps two admins from stepping down at the same moment.
-  const club = await tx.selectFrom('clubs').select('name').where('id', '=', clubId).forNoKeyUpdate().executeTakeFirstOrThrow();
+  const club = await tx
+    .selectFrom('clubs')
+    .select('name')
+    .where('id', '=', clubId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
   const result = await change();
   const roles = await tx.selectFrom('currentMembers').select('role').distinct().where('clubId', '=', clubId).execute();
   if (roles.length > 0 && !roles.some(({ role }) => role === 'admin')) {
@@ -60,7 +83,12 @@ export async function keepingAnAdmin<T>(tx: Db, clubId: string, change: () => Pr
   return result;
 }
 
-export function updateMember({ db, clock }: Services, admin: Member, userId: string, changes: MemberChanges): Promise<Membership> {
+export function updateMember(
+  { db, clock }: Services,
+  admin: Member,
+  userId: string,
+  changes: MemberChanges,
+): Promise<Membership> {
   const { clubId, clubTimeZone } = admin;
   return db.transaction().execute((tx) =>
     keepingAnAdmin(tx, clubId, async () => {

@@ -7,7 +7,18 @@ export interface Notice {
   userIds: string[];
   /** Who caused it. They are not told, and the notice goes when their account does. */
   actorId: string | null;
-  kind: 'reply' | 'opinion' | 'report' | 'feedback' | 'plan' | 'event' | 'competition' | 'result' | 'ranking' | 'member' | 'threshold';
+  kind:
+    | 'reply'
+    | 'opinion'
+    | 'report'
+    | 'feedback'
+    | 'plan'
+    | 'event'
+    | 'competition'
+    | 'result'
+    | 'ranking'
+    | 'member'
+    | 'threshold';
   title: string;
   body: string;
   /** The screen that it opens, such as `/threads/<id>`. */

@@ -34,10 +34,20 @@ export async function savePhoto(services: Services, userId: string, upload: Uplo
   if (original.length === 0) refuseAsPicture();
   const { width, height } = await sharp(original, { limitInputPixels: false }).metadata().catch(refuseAsPicture);
   if (width * height > MAX_PIXELS) throw tooLarge('A photo can be at most 50 megapixels');
-  const [full, thumbnail] = await Promise.all([reencode(original, 2048), reencode(original, 640)]).catch(refuseAsPicture);
+  const [full, thumbnail] = await Promise.all([reencode(original, 2048), reencode(original, 640)]).catch(
+    refuseAsPicture,
+  );
   const bytes = full.length + thumbnail.length;
   await requireRoom(services, userId, bytes);
   await Promise.all([files.put(key, full), files.put(thumbnailName(key), thumbnail)]);
-  await createOnce(db, 'media', 'userId', { id: key, userId, kind: 'photo', fileName: `${key}.jpg`, bytes, sha256: sha256(full), createdAt: clock.now() });
+  await createOnce(db, 'media', 'userId', {
+    id: key,
+    userId,
+    kind: 'photo',
+    fileName: `${key}.jpg`,
+    bytes,
+    sha256: sha256(full),
+    createdAt: clock.now(),
+  });
   return key;
 }

@@ -5,7 +5,11 @@ import type { Db } from '../../infra/database/database';
 import type { Services } from '../../services';
 
 /** The key for an upload, and whether this user already stored a file under it. Someone else's key is a 409. */
-export async function claimKey(db: Db, userId: string, id: string = randomUUID()): Promise<{ key: string; stored: boolean }> {
+export async function claimKey(
+  db: Db,
+  userId: string,
+  id: string = randomUUID(),
+): Promise<{ key: string; stored: boolean }> {
   const row = await db.selectFrom('media').select('userId').where('id', '=', id).executeTakeFirst();
   if (row && row.userId !== userId) throw idTaken();
   return { key: id.toLowerCase(), stored: row !== undefined };
@@ -26,12 +30,17 @@ export async function requireRoom({ db, settings }: Services, userId: string, by
 /** A photo can be attached only by the person who uploaded it. */
 export async function requireOwnPhotos(db: Db, userId: string, keys: string[]): Promise<void> {
   if (keys.length === 0) return;
-  const own = await db.selectFrom('media').select('id').where('id', 'in', keys).where('userId', '=', userId).where('kind', '=', 'photo').execute();
+  const own = await db
+    .selectFrom('media')
+    .select('id')
+    .where('id', 'in', keys)
+    .where('userId', '=', userId)
+    .where('kind', '=', 'photo')
+    .execute();
   if (own.length < new Set(keys).size) throw forbidden('You can attach only photos that you uploaded');
 }
 
 export const thumbnailName = (key: string): string => `${key}.thumbnail`;
-
 
 /** Deletes the rows and then the files. Call it after the transaction that stopped using them. */
 export async function deleteMedia({ db, files }: Services, keys: string[]): Promise<void> {

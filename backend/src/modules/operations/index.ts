@@ -3,7 +3,9 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { publicRoute, type Module } from '../../http/route';
 
-const health = endpoint('GET /health', 'Whether the server and its database are ready', { response: z.object({ ok: z.boolean() }) });
+const health = endpoint('GET /health', 'Whether the server and its database are ready', {
+  response: z.object({ ok: z.boolean() }),
+});
 
 export const operationsModule: Module = {
   routes: [

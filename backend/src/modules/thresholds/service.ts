@@ -1,5 +1,12 @@
 import type { Day } from '@club/core/calendar/days';
-import { entryOn, SINCE_ALWAYS, THRESHOLD_KINDS, thresholdsOn, type DatedThreshold, type Thresholds } from '@club/core/training/thresholds';
+import {
+  entryOn,
+  SINCE_ALWAYS,
+  THRESHOLD_KINDS,
+  thresholdsOn,
+  type DatedThreshold,
+  type Thresholds,
+} from '@club/core/training/thresholds';
 import { invalid } from '../../http/refusal';
 import type { Db } from '../../infra/database/database';
 

@@ -29,7 +29,10 @@ export const uploadsModule: Module = {
     }),
     route(mediaApi.download, mediaViewer, async ({ grant: { id, kind, fileName }, query }, { files }) =>
       kind === 'photo'
-        ? new Download('image/jpeg', createReadStream(files.pathOf(query.size === 'thumbnail' ? thumbnailName(id) : id)))
+        ? new Download(
+            'image/jpeg',
+            createReadStream(files.pathOf(query.size === 'thumbnail' ? thumbnailName(id) : id)),
+          )
         : new Download('application/octet-stream', createReadStream(files.pathOf(id)), fileName),
     ),
   ],

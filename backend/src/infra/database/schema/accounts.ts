@@ -97,7 +97,13 @@ export interface AccountsTables {
     enteredOn: Day;
     enteredBy: string | null;
   };
-  signInLinks: { tokenHash: string; email: string; codeHash: string; wrongCodes: Generated<number>; expiresAt: Instant };
+  signInLinks: {
+    tokenHash: string;
+    email: string;
+    codeHash: string;
+    wrongCodes: Generated<number>;
+    expiresAt: Instant;
+  };
   tokens: {
     id: Generated<string>;
     userId: string;

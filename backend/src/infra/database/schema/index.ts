@@ -25,4 +25,14 @@ export const MIGRATIONS: Record<string, string> = {
   '011-nutrition': nutritionSql,
 };
 
-export type Tables = AccountsTables & ClubsTables & SessionsTables & ImportsTables & PlansTables & FeedTables & InboxTables & EventsTables & CompetitionsTables & RankingsTables & NutritionTables;
+export type Tables = AccountsTables &
+  ClubsTables &
+  SessionsTables &
+  ImportsTables &
+  PlansTables &
+  FeedTables &
+  InboxTables &
+  EventsTables &
+  CompetitionsTables &
+  RankingsTables &
+  NutritionTables;

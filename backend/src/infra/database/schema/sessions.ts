@@ -109,7 +109,13 @@ export interface SessionsTables {
   sessionHeartRates: { sessionId: string; secondsByBpm: number[] };
   /** Present for every session with power, whatever its sport. See `packCurve`. */
   sessionCurves: { sessionId: string; gridVersion: number; watts: Uint8Array };
-  sessionRecords: { sessionId: string; distanceM: number; bestSec: number; startSec: number; excluded: Generated<boolean> };
+  sessionRecords: {
+    sessionId: string;
+    distanceM: number;
+    bestSec: number;
+    startSec: number;
+    excluded: Generated<boolean>;
+  };
   /** A club's feed and rankings hold a session only while it has a row here. A private session has none. */
   sessionShares: { sessionId: string; clubId: string };
 }

@@ -1,0 +1,13 @@
+const TRANSFORMED = '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|@gorhom|d3-|internmap';
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['<rootDir>/{app,src,test}/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/device.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@club/core/(.*)$': '<rootDir>/../core/src/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED}))`],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

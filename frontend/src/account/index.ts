@@ -1,0 +1,5 @@
+export { AccountProvider, useAccount } from './AccountProvider';
+export { TimeZoneField } from './fields';
+export * from './hooks';
+export { restoreCredentials, setCredentials, useCredentials, type Credentials } from './sign-in-state';
+export { AthletePicker, HeaderExtrasContext, TabScreen } from './TabScreen';

@@ -1,0 +1,5 @@
+export { ApiContext, useApi } from './context';
+export { ApiError, createApi, useReachable, type Api, type CallInput } from './http';
+export { usePhoto } from './photos';
+export { createQueryClient, keyOf, useRead, useReadAll, useReadPages, type ItemOf } from './reads';
+export { refreshAll, useDownload, useWrite } from './writes';

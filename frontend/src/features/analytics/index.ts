@@ -1,0 +1,2 @@
+export { analyticsScreens } from './screens';
+export { AnalyticsTab } from './AnalyticsTab';

@@ -1,0 +1,2 @@
+export { competitionsScreens } from './screens';
+export { StartsTab } from './StartsTab';

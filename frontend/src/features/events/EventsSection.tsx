@@ -1,0 +1,3 @@
+export function EventsSection(): null {
+  return null;
+}

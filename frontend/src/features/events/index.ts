@@ -1,0 +1,2 @@
+export { eventsScreens } from './screens';
+export { EventsSection } from './EventsSection';

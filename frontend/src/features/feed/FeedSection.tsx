@@ -1,0 +1,3 @@
+export function FeedSection(): null {
+  return null;
+}

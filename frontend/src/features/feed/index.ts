@@ -1,0 +1,2 @@
+export { feedScreens } from './screens';
+export { FeedSection } from './FeedSection';

@@ -1,0 +1,1 @@
+export { healthScreens } from './screens';

@@ -1,0 +1,2 @@
+export { inboxScreens } from './screens';
+export { InboxButton } from './InboxButton';

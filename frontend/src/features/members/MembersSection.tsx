@@ -1,0 +1,3 @@
+export function MembersSection(): null {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { membersScreens } from './screens';
+export { MembersSection } from './MembersSection';

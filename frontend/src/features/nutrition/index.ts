@@ -1,0 +1,2 @@
+export { nutritionScreens } from './screens';
+export { NutritionTab } from './NutritionTab';

@@ -1,0 +1,3 @@
+export function NoClubScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export { onboardingScreens } from './screens';
+export { NoClubScreen } from './NoClubScreen';
+export { ProfileSetupScreen } from './ProfileSetupScreen';

@@ -1,0 +1,3 @@
+export function DeletionPending(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RankingsSection(): null {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { rankingsScreens } from './screens';
+export { RankingsSection } from './RankingsSection';

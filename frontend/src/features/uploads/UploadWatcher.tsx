@@ -1,0 +1,3 @@
+export function UploadWatcher(): null {
+  return null;
+}

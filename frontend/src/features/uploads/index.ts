@@ -1,0 +1,2 @@
+export { uploadsScreens } from './screens';
+export { UploadWatcher } from './UploadWatcher';

@@ -1,0 +1,1 @@
+export type { ClubSection, ScreenName, ScreenProps, Screens, TabParams, TabProps } from './routes';

@@ -1,0 +1,2 @@
+export { useDelivered, useQueue, type Queue } from './hooks';
+export type { Draft, Pending, QueuedPhoto } from './types';

@@ -1,0 +1,1 @@
+export const builtInServerUrl: string | null = window.location.origin;

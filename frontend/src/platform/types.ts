@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+/** Durable storage on this device. A write has been committed when its promise resolves. */
+export interface DeviceStore {
+  get<T>(key: string): Promise<T | undefined>;
+  set(key: string, value: unknown): Promise<void>;
+  remove(key: string): Promise<void>;
+  /** The values whose keys start with the prefix, in the order of their keys. */
+  list<T>(prefix: string): Promise<T[]>;
+  clear(prefix: string): Promise<void>;
+}
+
+/** A file on this device: a path on phones and a Blob in browsers. */
+export interface LocalFile {
+  name: string;
+  type: string;
+  size?: number;
+  source: string | Blob;
+}
+
+export interface Question {
+  title: string;
+  message?: string;
+  /** The button that says yes, named by what it does. */
+  action: string;
+  cancel?: string;
+  destructive?: boolean;
+}
+
+export interface SheetFrameProps {
+  label: string;
+  background: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export interface PickerInputProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** `YYYY-MM-DD` or `HH:mm`. */
+  value: string;
+  /** The value in words, for where the platform does not show it. */
+  text: string;
+  onChange: (value: string) => void;
+  dark: boolean;
+  look: {
+    color: string;
+    backgroundColor: string;
+    borderColor: string;
+    borderWidth: number;
+    borderRadius: number;
+    minHeight: number;
+    paddingHorizontal: number;
+    fontSize: number;
+  };
+}

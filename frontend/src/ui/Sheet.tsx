@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { SheetFrame } from '@/platform/SheetFrame';
+import { IconButton } from './Button';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { SPACE } from './tokens';
+
+/** Open while it is rendered: `{open && <Sheet …/>}`. */
+export function Sheet({
+  title,
+  onClose,
+  children,
+}: {
+  title: string;
+  onClose: () => unknown;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <SheetFrame label={title} background={useTheme().card} onClose={onClose}>
+      <Stack gap="l" style={{ padding: SPACE.xl }}>
+        <Row between>
+          <Text variant="section">{title}</Text>
+          <IconButton icon="close" label="Close" hue="slate" onPress={onClose} />
+        </Row>
+        {children}
+      </Stack>
+    </SheetFrame>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { Text } from './Text';
+import { useTheme, useWide } from './theme';
+import { SPACE } from './tokens';
+
+interface BoxProps extends ViewProps {
+  gap?: keyof typeof SPACE | 'none';
+  /** Takes the free room in a row. */
+  grow?: boolean;
+  align?: ViewStyle['alignItems'];
+}
+
+const GROW: ViewStyle = { flex: 1, minWidth: 0 };
+
+export function Stack({ gap = 'm', grow, align, style, ...props }: BoxProps): ReactElement {
+  return <View {...props} style={[{ gap: gap === 'none' ? 0 : SPACE[gap], alignItems: align }, grow && GROW, style]} />;
+}
+
+export function Row({
+  wrap,
+  between,
+  style,
+  ...props
+}: BoxProps & { wrap?: boolean; between?: boolean }): ReactElement {
+  const row: ViewStyle = {
+    flexDirection: 'row',
+    flexWrap: wrap ? 'wrap' : 'nowrap',
+    justifyContent: between ? 'space-between' : 'flex-start',
+  };
+  return <Stack align="center" {...props} style={[row, style]} />;
+}
+
+/** Side by side on a wide screen, one above the other on a phone. `share` is the first pane's part of the width. */
+export function Panes({
+  first,
+  second,
+  share = 0.5,
+}: {
+  first: ReactNode;
+  second: ReactNode;
+  share?: number;
+}): ReactElement {
+  const wide = useWide();
+  return (
+    <Stack gap={wide ? 'xl' : 'm'} style={wide && { flexDirection: 'row' }}>
+      <Stack grow={wide} style={wide && { flex: share }}>
+        {first}
+      </Stack>
+      <Stack grow={wide} style={wide && { flex: 1 - share }}>
+        {second}
+      </Stack>
+    </Stack>
+  );
+}
+
+export function Section({
+  title,
+  action,
+  children,
+}: {
+  title: string;
+  action?: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Stack style={{ marginTop: SPACE.s }}>
+      <Row between>
+        <Text variant="section">{title}</Text>
+        {action}
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+export function Divider(): ReactElement {
+  return <View style={{ height: 1, backgroundColor: useTheme().border }} />;
+}

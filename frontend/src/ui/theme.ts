@@ -1,0 +1,27 @@
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
+import { deviceStore } from '@/platform/store';
+import { DARK, LIGHT, WIDTH, type Palette } from './tokens';
+
+export type ThemeChoice = 'system' | 'light' | 'dark';
+
+const KEY = 'device/theme';
+
+export const useThemeChoice = create<ThemeChoice>(() => 'system');
+
+export async function restoreTheme(): Promise<void> {
+  useThemeChoice.setState((await deviceStore.get<ThemeChoice>(KEY)) ?? 'system');
+}
+
+export function chooseTheme(choice: ThemeChoice): Promise<void> {
+  useThemeChoice.setState(choice);
+  return deviceStore.set(KEY, choice);
+}
+
+export function useTheme(): Palette {
+  const [choice, system] = [useThemeChoice(), useColorScheme()];
+  return (choice === 'system' ? system : choice) === 'dark' ? DARK : LIGHT;
+}
+
+/** Whether there is room for two panes. */
+export const useWide = (): boolean => useWindowDimensions().width >= WIDTH.twoPanes;
