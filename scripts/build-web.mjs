@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { basename } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import subsetFont from 'subset-font';
+import { generateSW } from 'workbox-build';
 import { filesIn, inRoot, run, whenStale } from './project.mjs';
 
 const require = createRequire(import.meta.url);
@@ -23,6 +24,27 @@ async function subsetIconFonts(sources) {
     );
   }
 }
+
+/** The service worker holds the whole app, so it starts offline. The map library needs the network anyway. */
+const writeServiceWorker = () =>
+  generateSW({
+    swDest: `${output}/service-worker.js`,
+    globDirectory: output,
+    globPatterns: [
+      'index.html',
+      '*.{webmanifest,ico,png}',
+      '_expo/static/js/web/{index,__expo,__common}*.js',
+      '**/*.ttf',
+    ],
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 10 * 1024 ** 2,
+    navigateFallback: 'index.html',
+    skipWaiting: true,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    mode: 'production',
+  });
 
 function precompress() {
   for (const path of filesIn(output).filter((each) => /\.(js|css|ttf)$/.test(each))) {
@@ -50,6 +72,7 @@ export async function buildWeb() {
         env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       });
       await subsetIconFonts(sources);
+      await writeServiceWorker();
       precompress();
     },
   );

@@ -42,7 +42,16 @@ const linking: LinkingOptions<ReactNavigation.RootParamList> = {
 
 function navigationTheme({ dark, page, card, text, border, ink }: Palette): Theme {
   const base = dark ? DarkTheme : DefaultTheme;
-  return { ...base, colors: { ...base.colors, primary: ink.blue, background: page, card, text, border } };
+  // On the web the library names a font stack of its own, which is not the one that the app's text uses.
+  const medium = {
+    fontFamily: Platform.OS === 'web' ? 'System' : base.fonts.medium.fontFamily,
+    fontWeight: base.fonts.medium.fontWeight,
+  };
+  return {
+    ...base,
+    fonts: { ...base.fonts, medium, regular: medium },
+    colors: { ...base.colors, primary: ink.blue, background: page, card, text, border },
+  };
 }
 
 export function Navigator(): ReactElement {

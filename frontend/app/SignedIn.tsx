@@ -1,10 +1,14 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { AccountProvider, setCredentials, useMe, type Credentials } from '@/account';
-import { ApiContext, createApi, createQueryClient } from '@/api';
+import { AccountProvider, endSignIn, useMe, type Credentials } from '@/account';
+import { ApiContext, createApi } from '@/api';
 import { ProfileSetupScreen } from '@/features/onboarding';
 import { DeletionPending } from '@/features/profile';
+import { SyncLine } from '@/features/sync';
+import { OfflineProvider } from '@/offline';
+import { ScreenBannerContext } from '@/ui';
 import { Navigator } from './Navigator';
+
+const BANNER = <SyncLine />;
 
 function Content(): ReactElement {
   const me = useMe();
@@ -14,15 +18,16 @@ function Content(): ReactElement {
 
 /** Everything that belongs to one account. It is built anew for each sign-in. */
 export function SignedIn({ serverUrl, token, userId }: Credentials): ReactElement {
-  const [queries] = useState(createQueryClient);
-  const [api] = useState(() => createApi(serverUrl, token, () => void setCredentials(null)));
+  const [api] = useState(() => createApi(serverUrl, token, () => endSignIn(token)));
   return (
     <ApiContext value={api}>
-      <QueryClientProvider client={queries}>
+      <OfflineProvider userId={userId}>
         <AccountProvider userId={userId}>
-          <Content />
+          <ScreenBannerContext value={BANNER}>
+            <Content />
+          </ScreenBannerContext>
         </AccountProvider>
-      </QueryClientProvider>
+      </OfflineProvider>
     </ApiContext>
   );
 }

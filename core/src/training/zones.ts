@@ -17,3 +17,6 @@ export function secondsInZones(secondsByBpm: readonly number[], maxHr: number): 
   secondsByBpm.forEach((seconds, bpm) => (zones[zoneIndexOf(bpm, maxHr)]! += seconds));
   return zones;
 }
+
+/** A starting value for those who have never measured theirs, by the formula of Tanaka, Monahan and Seals. */
+export const estimateMaxHr = (age: number): number => Math.round(208 - 0.7 * age);

@@ -1,14 +1,12 @@
 import { dayAt, wallTimeAt, type Day } from '@club/core/calendar/days';
 import { holdsRank, type Rank } from '@club/core/club/roles';
 import type { MyClub, User } from '@club/core/contract/account';
-import { authApi } from '@club/core/contract/auth';
 import { clubsApi, type Group, type Membership } from '@club/core/contract/clubs';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { useApi, useReadAll } from '@/api';
+import { useReadAll } from '@/api';
 import { useAccount, type PickedAthlete } from './AccountProvider';
-import { setCredentials } from './sign-in-state';
 
 export const useMe = (): User => useAccount().me;
 
@@ -54,13 +52,4 @@ export function useToday(): Day {
 export function useWallTime(): (instant: string | number) => string {
   const { utcOffsetMin } = useMe();
   return (instant) => wallTimeAt(new Date(instant).getTime(), utcOffsetMin);
-}
-
-/** Warns of writes that are still waiting, revokes the token and wipes this device. */
-export function useSignOut(): (options?: { everywhere?: boolean; revoked?: boolean }) => Promise<void> {
-  const api = useApi();
-  return async ({ everywhere = false, revoked = false } = {}) => {
-    if (!revoked) await api.call(authApi.signOut, { body: { everywhere } });
-    await setCredentials(null);
-  };
 }

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { forgetCache } from '@/offline';
 import { onSecretChanged, readSecret, writeSecret } from '@/platform/secret';
 
 export interface Credentials {
@@ -14,9 +15,17 @@ export async function restoreCredentials(): Promise<void> {
   useCredentials.setState({ credentials: secret ? (JSON.parse(secret) as Credentials) : null });
 }
 
+/** The account that is replaced loses what it had read. Its waiting writes stay, for its next sign-in. */
 export async function setCredentials(credentials: Credentials | null): Promise<void> {
+  const before = useCredentials.getState().credentials;
   await writeSecret(credentials && JSON.stringify(credentials));
   useCredentials.setState({ credentials });
+  if (before) await forgetCache(before.userId);
+}
+
+/** For a 401. A late answer to an earlier sign-in must not end the present one. */
+export function endSignIn(token: string): void {
+  if (useCredentials.getState().credentials?.token === token) void setCredentials(null);
 }
 
 onSecretChanged(() => void restoreCredentials());

@@ -2,4 +2,4 @@ export { ApiContext, useApi } from './context';
 export { ApiError, createApi, useReachable, type Api, type CallInput } from './http';
 export { usePhoto } from './photos';
 export { createQueryClient, keyOf, useRead, useReadAll, useReadPages, type ItemOf } from './reads';
-export { refreshAll, useDownload, useWrite } from './writes';
+export { refreshAll, refreshBriefly, useDownload, useWrite } from './writes';

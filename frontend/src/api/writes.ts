@@ -10,10 +10,18 @@ export const refreshAll = (queries: QueryClient): Promise<void> => queries.inval
 
 const LONGEST_WAIT_FOR_REFRESH_MS = 1500;
 
-export interface Write<E extends Endpoint> {
-  /** Rejects with an `ApiError`. Buttons and forms show that by themselves. */
-  (input: CallInput<E>): Promise<ResponseOf<E>>;
+/** Refreshes, and waits for that unless it is slow. */
+export async function refreshBriefly(queries: QueryClient): Promise<void> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  await Promise.race([
+    refreshAll(queries),
+    new Promise((resolve) => (timer = setTimeout(resolve, LONGEST_WAIT_FOR_REFRESH_MS))),
+  ]);
+  clearTimeout(timer);
 }
+
+/** Rejects with an `ApiError`. Buttons and forms show that by themselves. */
+export type Write<E extends Endpoint> = (input: CallInput<E>) => Promise<ResponseOf<E>>;
 
 /**
  * The one way to change something on the server right now. What must survive being offline goes through the outbox.
@@ -26,10 +34,7 @@ export function useWrite<E extends Endpoint>(endpoint: E, { refresh = true } = {
     async onSuccess() {
       confirmByTouch();
       if (!refresh) return queries.invalidateQueries({ refetchType: 'none' });
-      await Promise.race([
-        refreshAll(queries),
-        new Promise((resolve) => setTimeout(resolve, LONGEST_WAIT_FOR_REFRESH_MS)),
-      ]);
+      await refreshBriefly(queries);
     },
   }).mutateAsync;
 }

@@ -1,9 +1,9 @@
 import type { Endpoint, ResponseOf } from '@club/core/contract/endpoint';
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { refreshAll, useApi } from '@/api';
-import { mediaApi } from '@club/core/contract/media';
-import type { Draft, Pending } from './types';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { confirmByTouch } from '@/platform/device';
+import { useOffline } from './OfflineProvider';
+import type { Draft, Pending, StoredWrite } from './types';
 
 export interface Queue<E extends Endpoint> {
   /** This endpoint's writes that the server has not acknowledged, oldest first. */
@@ -14,18 +14,26 @@ export interface Queue<E extends Endpoint> {
   drop(id: string): Promise<void>;
 }
 
-const listeners = new Set<(endpoint: Endpoint, response: unknown, draft: unknown) => void>();
+const isFor = ({ method, path }: Endpoint, { endpoint }: StoredWrite): boolean =>
+  endpoint.method === method && endpoint.path === path;
 
 export function useQueue<E extends Endpoint>(endpoint: E): Queue<E> {
-  const [api, queries] = [useApi(), useQueryClient()];
-  async function add(draft: Draft<E>): Promise<void> {
-    for (const { key, file } of draft.photos ?? [])
-      await api.call(mediaApi.upload, { form: { kind: 'photo', id: key }, file });
-    const response = await api.call(endpoint, { ...draft.input, file: draft.file });
-    for (const listener of listeners) listener(endpoint, response, draft);
-    await refreshAll(queries);
-  }
-  return { pending: [], add, edit: (_id, draft) => add(draft), drop: async () => {} };
+  const { outbox } = useOffline();
+  const { writes, sending } = useStore(outbox.state);
+  return useMemo(
+    () => ({
+      pending: writes
+        .filter((write) => isFor(endpoint, write) && !write.dropped)
+        .map(
+          (write) =>
+            ({ ...write, progress: sending?.id === write.id ? sending.progress : null }) as Pending as Pending<E>,
+        ),
+      add: (draft) => outbox.add(endpoint, draft).then(confirmByTouch),
+      edit: (id, draft) => outbox.edit(endpoint, id, draft).then(confirmByTouch),
+      drop: (id) => outbox.drop(id),
+    }),
+    [endpoint, outbox, writes, sending],
+  );
 }
 
 /** Hears the server's answer to each queued write of the endpoint that this tab delivers. */
@@ -33,10 +41,12 @@ export function useDelivered<E extends Endpoint>(
   endpoint: E,
   listener: (response: ResponseOf<E>, draft: Draft<E>) => void,
 ): void {
+  const { deliveryListeners } = useOffline();
   useEffect(() => {
-    const filtered = (sent: Endpoint, response: unknown, draft: unknown): void =>
-      void (sent === endpoint && listener(response as ResponseOf<E>, draft as Draft<E>));
-    listeners.add(filtered);
-    return () => void listeners.delete(filtered);
+    function hear(write: StoredWrite, answer: unknown): void {
+      if (isFor(endpoint, write)) listener(answer as ResponseOf<E>, write as Draft<Endpoint> as Draft<E>);
+    }
+    deliveryListeners.add(hear);
+    return () => void deliveryListeners.delete(hear);
   });
 }

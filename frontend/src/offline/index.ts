@@ -1,2 +1,4 @@
+export { forgetCache } from './cache';
 export { useDelivered, useQueue, type Queue } from './hooks';
-export type { Draft, Pending, QueuedPhoto } from './types';
+export { OfflineProvider, useOffline } from './OfflineProvider';
+export type { Draft, Pending, QueuedPhoto, StoredWrite } from './types';

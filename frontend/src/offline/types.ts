@@ -26,3 +26,14 @@ export interface Pending<E extends Endpoint = Endpoint> extends Draft<E> {
   /** From 0 to 1 while its files go up. */
   progress: number | null;
 }
+
+/** A write as the device store holds it. */
+export interface StoredWrite extends Omit<Pending, 'progress'> {
+  endpoint: Pick<Endpoint, 'method' | 'path' | 'summary'>;
+  /** Rises with each edit or drop, so that the answer to an older version does not retire a newer one. */
+  revision: number;
+  /** Set before it is sent. While this is true, the server may have it even though no answer came. */
+  maybeSaved: boolean;
+  editedSinceSent: boolean;
+  dropped: boolean;
+}

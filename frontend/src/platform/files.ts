@@ -21,21 +21,27 @@ export async function pickFiles({ multiple = false } = {}): Promise<LocalFile[]>
   }));
 }
 
-export function appendFile(form: FormData, { name, type, source }: LocalFile): void {
-  form.append('file', { uri: source, name, type } as unknown as Blob);
+/** iOS moves the documents folder when the app is updated, so a kept file is known by its path inside it. */
+const KEPT = 'outbox/';
+const isKept = ({ source }: LocalFile): boolean => String(source).startsWith(KEPT);
+const uriOf = (file: LocalFile): string =>
+  isKept(file) ? new File(Paths.document, String(file.source)).uri : String(file.source);
+
+export function appendFile(form: FormData, file: LocalFile): void {
+  form.append('file', { uri: uriOf(file), name: file.name, type: file.type } as unknown as Blob);
 }
 
 /** Copies a picked file out of the cache, which the system may empty before the file is sent. */
 export async function keepFile(file: LocalFile): Promise<LocalFile> {
-  const folder = new Directory(Paths.document, 'outbox');
-  folder.create({ idempotent: true });
-  const kept = new File(folder, newId());
-  await new File(String(file.source)).copy(kept);
-  return { ...file, source: kept.uri };
+  if (isKept(file)) return file;
+  new Directory(Paths.document, KEPT).create({ idempotent: true });
+  const kept = { ...file, source: KEPT + newId() };
+  await new File(uriOf(file)).copy(new File(uriOf(kept)));
+  return kept;
 }
 
-export function releaseFile({ source }: LocalFile): void {
-  const file = new File(String(source));
+export function releaseFile(kept: LocalFile): void {
+  const file = new File(uriOf(kept));
   if (file.exists) file.delete();
 }
 
@@ -45,6 +51,6 @@ export async function saveRemoteFile({ url, headers }: Remote, name: string): Pr
   await shareAsync((await File.downloadFileAsync(url, target, { headers, idempotent: true })).uri);
 }
 
-export const localImage = ({ source }: LocalFile): ImageURISource => ({ uri: String(source) });
+export const localImage = (file: LocalFile): ImageURISource => ({ uri: uriOf(file) });
 
 export const remoteImage = async ({ url, headers }: Remote): Promise<ImageURISource> => ({ uri: url, headers });

@@ -12,6 +12,9 @@ const database = (): Promise<SQLiteDatabase> =>
     return db;
   }));
 
+/** A phone runs one copy of the app, so updates only have to take turns within it. */
+let lastUpdate = Promise.resolve();
+
 const HAS_PREFIX = 'key >= ? and key < ?';
 const bounds = (prefix: string): string[] => [prefix, `${prefix}\uffff`];
 
@@ -24,6 +27,13 @@ export const deviceStore: DeviceStore = {
   },
   async set(key, value) {
     await (await database()).runAsync('insert or replace into entries values (?, ?)', [key, JSON.stringify(value)]);
+  },
+  update<T>(key: string, change: (value: T | undefined) => T | undefined) {
+    const run = async (): Promise<void> => {
+      const value = change(await deviceStore.get<T>(key));
+      await (value === undefined ? deviceStore.remove(key) : deviceStore.set(key, value));
+    };
+    return (lastUpdate = lastUpdate.then(run, run));
   },
   async remove(key) {
     await (await database()).runAsync('delete from entries where key = ?', [key]);

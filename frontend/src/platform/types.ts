@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 export interface DeviceStore {
   get<T>(key: string): Promise<T | undefined>;
   set(key: string, value: unknown): Promise<void>;
+  /** Reads and writes in one step that no other tab can come between. Returning undefined removes the entry. */
+  update<T>(key: string, change: (value: T | undefined) => T | undefined): Promise<void>;
   remove(key: string): Promise<void>;
   /** The values whose keys start with the prefix, in the order of their keys. */
   list<T>(prefix: string): Promise<T[]>;
@@ -53,4 +55,13 @@ export interface PickerInputProps {
     paddingHorizontal: number;
     fontSize: number;
   };
+}
+
+/** The other copies of the app that use the same device store. */
+export interface OtherTabs {
+  /** Runs work while no other tab runs any. */
+  alone(work: () => Promise<void>): Promise<void>;
+  tell(): void;
+  /** Returns how to stop hearing. */
+  hear(listener: () => void): () => void;
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
@@ -42,6 +42,9 @@ export function ScrollBody({ narrow, children }: { narrow?: boolean; children: R
   );
 }
 
+/** What the app shows at the top of every screen: the offline line. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
 export interface ScreenProps {
   /** At most 800 px wide, for forms and reading. */
   narrow?: boolean;
@@ -65,6 +68,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: useTheme().page }]}>
       <View style={[styles.fill, safe]}>
+        {use(ScreenBannerContext)}
         {header && <View style={column(narrow)}>{header}</View>}
         {scroll ? <ScrollBody narrow={narrow}>{children}</ScrollBody> : <View style={styles.fill}>{children}</View>}
         {footer && <View style={[column(narrow), styles.footer]}>{footer}</View>}

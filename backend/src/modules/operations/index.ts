@@ -1,17 +1,15 @@
-import { endpoint } from '@club/core/contract/endpoint';
+import { operationsApi } from '@club/core/contract/operations';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { publicRoute, type Module } from '../../http/route';
-
-const health = endpoint('GET /health', 'Whether the server and its database are ready', {
-  response: z.object({ ok: z.boolean() }),
-});
+import { sweepMediaJob, tendDatabaseJob } from './housekeeping';
 
 export const operationsModule: Module = {
   routes: [
-    publicRoute(health, async (_input, { db }) => {
+    publicRoute(operationsApi.health, async (_input, { db }) => {
       await sql`select 1`.execute(db);
       return { ok: true };
     }),
   ],
+  jobs: [tendDatabaseJob, sweepMediaJob],
 };
+export { tendDatabaseJob };

@@ -1,0 +1,15 @@
+import type { SignedIn } from '@club/core/contract/auth';
+import { setCredentials } from '@/account';
+import { useApi } from '@/api';
+import { deviceStore } from '@/platform/store';
+
+export const LAST_SERVER_KEY = 'device/server';
+
+/** Takes the server's answer to a sign-in, and opens the account. */
+export function useEnter(): (answer: SignedIn) => Promise<void> {
+  const { serverUrl } = useApi();
+  return async ({ token, user }) => {
+    await deviceStore.set(LAST_SERVER_KEY, serverUrl);
+    await setCredentials({ serverUrl, token, userId: user.id });
+  };
+}

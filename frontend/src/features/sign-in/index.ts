@@ -1,0 +1,2 @@
+export { useSignInLink } from './link';
+export { SignIn } from './SignIn';
