@@ -1,0 +1,2 @@
+export { packLeg, type PackedLeg } from './packed-leg';
+export { unpackSamples } from './samples-codec';
