@@ -1,3 +1,1 @@
-import type { Module } from '../../http/route';
-
-export const sessionsModule: Module = { routes: [] };
+export { sessionsModule } from './routes';

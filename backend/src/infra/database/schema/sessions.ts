@@ -36,9 +36,14 @@ export const sessionsSql = `
     zone_sec int[],
     file_key uuid references media on delete set null,
     has_route boolean not null default false,
+    route_hidden boolean not null default false,
+    utc_offset_min int not null default 0,
+    notes text not null default '',
+    hr_typed boolean not null default false,
     created_at timestamptz(3) not null
   );
   create index on sessions (user_id, date) include (tss);
+  create index on sessions (user_id, start_at, id);
   create index on sessions (multisport_id) where multisport_id is not null;
   create index on sessions (file_key) where file_key is not null;
 
@@ -103,6 +108,12 @@ export interface SessionsTables {
     zoneSec: number[] | null;
     fileKey: string | null;
     hasRoute: Generated<boolean>;
+    routeHidden: Generated<boolean>;
+    /** Of the place where the session began. */
+    utcOffsetMin: Generated<number>;
+    notes: Generated<string>;
+    /** The athlete typed `avgHr`; no sensor gave it. */
+    hrTyped: Generated<boolean>;
     createdAt: Instant;
   };
   /** Lets a new max HR give new zones without reading samples. */
