@@ -14,6 +14,8 @@ export const club = z.object({
   timeZone: z.string(),
   /** Only for coaches and admins. */
   inviteCode: z.string().nullable(),
+  inviteLink: z.string().nullable(),
+  requiresApproval: z.boolean(),
   createdBy: id.nullable(),
 });
 export type Club = z.infer<typeof club>;
@@ -25,6 +27,10 @@ export const newClub = z.object({
   timeZone: timeZone.optional(),
 });
 export type NewClub = z.infer<typeof newClub>;
+
+export const clubSettings = newClub.omit({ id: true }).extend({ timeZone, requiresApproval: z.boolean() });
+const clubChanges = clubSettings.partial();
+export type ClubChanges = z.infer<typeof clubChanges>;
 
 export const membership = z.object({
   id,
@@ -48,11 +54,18 @@ export const group = z.object({ id, clubId: id, name: z.string() });
 export type Group = z.infer<typeof group>;
 
 export const newGroup = z.object({ ...clientMadeId, name: requiredText(60) });
+const groupChanges = z
+  .object({ name: newGroup.shape.name, add: z.array(id).max(5000), remove: z.array(id).max(5000) })
+  .partial();
+export type GroupChanges = z.infer<typeof groupChanges>;
+
 export const joinRequest = z.object({ inviteCode: requiredText(20) });
 
 export const clubsApi = {
   create: endpoint('POST /clubs', 'Found a club', { body: newClub, response: club }),
   get: endpoint('GET /clubs/:id', 'A club', { params: byId, response: club }),
+  update: endpoint('PATCH /clubs/:id', "Change a club's settings", { params: byId, body: clubChanges, response: club }),
+  rotateInvite: endpoint('POST /clubs/:id/invite-code', 'Replace the invite code', { params: byId, response: club }),
   join: endpoint('POST /clubs/join', 'Join a club by its invite code', { body: joinRequest, response: membership }),
   members: endpoint('GET /clubs/:id/members', 'The members, by name', {
     params: byId,
@@ -64,10 +77,33 @@ export const clubsApi = {
     body: memberChanges,
     response: membership,
   }),
+  removeMember: endpoint(
+    'DELETE /clubs/:id/members/:userId',
+    'Remove a member or decline a request. With your own id: leave, or withdraw your request',
+    { params: byIdAndUser, response: membership },
+  ),
+  outsiders: endpoint('GET /clubs/:id/outsiders', 'Those who wait for approval or were removed, by name', {
+    params: byId,
+    query: z.object(paging),
+    response: listOf(membership),
+  }),
+  approve: endpoint('POST /clubs/:id/members/:userId/approve', 'Admit someone who asked to join', {
+    params: byIdAndUser,
+    response: membership,
+  }),
+  readmit: endpoint('POST /clubs/:id/members/:userId/readmit', 'Allow a removed member to join again', {
+    params: byIdAndUser,
+  }),
   groups: endpoint('GET /clubs/:id/groups', 'The groups, by name', {
     params: byId,
     query: z.object(paging),
     response: listOf(group),
   }),
   createGroup: endpoint('POST /clubs/:id/groups', 'Add a group', { params: byId, body: newGroup, response: group }),
+  updateGroup: endpoint('PATCH /groups/:id', 'Rename a group, or add and remove many members at once', {
+    params: byId,
+    body: groupChanges,
+    response: group,
+  }),
+  deleteGroup: endpoint('DELETE /groups/:id', 'Delete a group', { params: byId }),
 };

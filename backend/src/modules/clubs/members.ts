@@ -1,13 +1,11 @@
 import type { MemberChanges, Membership } from '@club/core/contract/clubs';
 import { sql } from 'kysely';
 import type { Member } from '../../http/access';
-import { countAttempt, forgiveAttempt } from '../../http/attempts';
-import { conflict, forbidden, found, Refusal } from '../../http/refusal';
-import { announce } from '../../infra/bus';
+import { conflict, found } from '../../http/refusal';
 import { dayIn } from '../../infra/clock';
 import type { Db } from '../../infra/database/database';
-import { normalCode } from '../../infra/secrets';
 import type { Services } from '../../services';
+import { announceAccess } from './announce';
 import { setGroups } from './groups';
 
 function selectMemberships(db: Db, clubId: string, withEmail: boolean) {
@@ -33,48 +31,34 @@ function selectMemberships(db: Db, clubId: string, withEmail: boolean) {
     .where('u.deletionRequestedAt', 'is', null);
 }
 
-export const listMembers = (db: Db, viewer: Member): Promise<Membership[]> =>
+export const listMembers = (db: Db, viewer: Member, statuses: Membership['status'][]): Promise<Membership[]> =>
   selectMemberships(db, viewer.clubId, viewer.role === 'admin')
-    .where('m.status', '=', 'active')
+    .where('m.status', 'in', statuses)
     .orderBy(sql`lower(u.name)`)
     .orderBy('m.id')
     .execute();
 
-const readMembership = async (db: Db, clubId: string, userId: string): Promise<Membership> =>
-  found(await selectMemberships(db, clubId, true).where('m.userId', '=', userId).executeTakeFirst(), 'member');
+export const findMembership = (db: Db, clubId: string, userId: string): Promise<Membership | undefined> =>
+  selectMemberships(db, clubId, true).where('m.userId', '=', userId).executeTakeFirst();
 
-export async function joinClub(services: Services, userId: string, inviteCode: string): Promise<Membership> {
-  const { db, clock } = services;
-  const attempts = `invite codes of ${userId}`;
-  await countAttempt(services, attempts, 10, 'wrong invite codes');
-  const club = await db
-    .selectFrom('clubs')
-    .select('id')
-    .where('inviteCode', '=', normalCode(inviteCode))
-    .executeTakeFirst();
-  if (!club) throw new Refusal(404, 'not_found', 'No club has this code', 'inviteCode');
-  await forgiveAttempt(services, attempts);
-  await db
-    .insertInto('memberships')
-    .values({ clubId: club.id, userId, role: 'athlete', joinedAt: clock.now() })
-    .onConflict((clash) => clash.doNothing())
-    .execute();
-  const membership = await readMembership(db, club.id, userId);
-  if (membership.status === 'removed')
-    throw forbidden('You were removed from this club. Ask an admin to let you back in.');
-  await announce(db, { type: 'access.changed', userId });
-  return membership;
-}
+export const readMembership = async (db: Db, clubId: string, userId: string): Promise<Membership> =>
+  found(await findMembership(db, clubId, userId), 'member');
 
-/** Runs a change to a club's members, and undoes it if it leaves members without an admin. */
-export async function keepingAnAdmin<T>(tx: Db, clubId: string, change: () => Promise<T>): Promise<T> {
-  // The lock keeps two admins from stepping down at the same moment.
-  const club = await tx
+/** Makes changes to one club's members take turns, so that two admins cannot step down at the same moment. */
+export const lockClub = (
+  tx: Db,
+  clubId: string,
+): Promise<{ name: string; timeZone: string; requiresApproval: boolean }> =>
+  tx
     .selectFrom('clubs')
-    .select('name')
+    .select(['name', 'timeZone', 'requiresApproval'])
     .where('id', '=', clubId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
+
+/** Runs a change to a club's members, and undoes it if it leaves members without an admin. */
+export async function keepingAnAdmin<T>(tx: Db, clubId: string, change: () => Promise<T>): Promise<T> {
+  const club = await lockClub(tx, clubId);
   const result = await change();
   const roles = await tx.selectFrom('currentMembers').select('role').distinct().where('clubId', '=', clubId).execute();
   if (roles.length > 0 && !roles.some(({ role }) => role === 'admin')) {
@@ -93,10 +77,11 @@ export function updateMember(
   return db.transaction().execute((tx) =>
     keepingAnAdmin(tx, clubId, async () => {
       const before = await readMembership(tx, clubId, userId);
+      if (before.status !== 'active') throw conflict('not_a_member', `${before.name} is not a member of this club`);
       const { role = before.role, alsoCoaches = before.alsoCoaches, groupIds } = changes;
       await tx.updateTable('memberships').set({ role, alsoCoaches }).where('id', '=', before.id).execute();
       if (groupIds) await setGroups(tx, clubId, userId, groupIds, dayIn(clubTimeZone, clock.now()));
-      await announce(tx, { type: 'access.changed', userId });
+      await announceAccess(tx, clubId, [userId]);
       return readMembership(tx, clubId, userId);
     }),
   );

@@ -1,3 +1,1 @@
-import type { Module } from '../../http/route';
-
-export const rankingsModule: Module = { routes: [] };
+export { rankingsModule } from './routes';

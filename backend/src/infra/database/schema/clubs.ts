@@ -12,6 +12,7 @@ export const clubsSql = `
     sports text[] not null,
     time_zone text not null,
     invite_code text not null unique,
+    requires_approval boolean not null default false,
     created_by uuid references users on delete set null,
     created_at timestamptz(3) not null
   );
@@ -60,6 +61,7 @@ export interface ClubsTables {
     sports: ClubSport[];
     timeZone: string;
     inviteCode: string;
+    requiresApproval: Generated<boolean>;
     createdBy: string | null;
     createdAt: Instant;
   };

@@ -1,0 +1,98 @@
+import { groupTable, type GroupMeasure } from '@club/core/club/group-table';
+import {
+  comparableUntil,
+  leadersOf,
+  partsAsShown,
+  periodBefore,
+  periodsUpTo,
+  rivalOf,
+  sumOf,
+  type Period,
+} from '@club/core/club/rankings';
+import type { Board, Breakdown, GroupRow, PastPeriod, RankingRow } from '@club/core/contract/rankings';
+import { TRAINING_SPORTS } from '@club/core/training/sports';
+import type { Member } from '../../http/access';
+import { slicePage, type PageRequest } from '../../http/paging';
+import { found } from '../../http/refusal';
+import type { Db } from '../../infra/database/database';
+import { listGroups } from '../clubs';
+import { sessionsOf, sportsOf, valuesIn } from './queries';
+import { groupIdsIn, readRoster } from './roster';
+import { readTable, standingsIn, type Scope, type TableRow } from './table';
+
+const totalOf = (rows: { value: number }[]): number => sumOf(rows.map((row) => row.value));
+
+export async function readBoard(db: Db, viewerId: string, scope: Scope, paging: PageRequest): Promise<Board> {
+  const { metric, range, today } = scope;
+  const previous = periodBefore(scope.period, range);
+  const [{ table, roster }, earlier] = await Promise.all([
+    readTable(db, scope),
+    valuesIn(db, scope, [{ ...previous, to: comparableUntil(range, previous, today) }, previous]),
+  ]);
+  const before = standingsIn(roster, scope, previous, (userId) => earlier.get(userId)?.[1]);
+  const previousPlaces = new Map(leadersOf(metric, before, Infinity).map((row) => [row.userId, row.place]));
+
+  function inFull(row: TableRow): RankingRow {
+    const sports = sportsOf(row);
+    const bySport = TRAINING_SPORTS.flatMap((sport) => (sports[sport] ? [{ sport, value: sports[sport] }] : []));
+    return { ...row, bySport, previousPlace: previousPlaces.get(row.userId) ?? null };
+  }
+
+  const { items, nextCursor } = slicePage(table, paging);
+  const own = table.find((row) => row.userId === viewerId);
+  return {
+    items: items.map(inFull),
+    nextCursor,
+    ...range,
+    today,
+    members: table.length,
+    activeMembers: table.filter((row) => row.sessions > 0).length,
+    total: totalOf(table),
+    previousTotal: sumOf(before.map((row) => earlier.get(row.userId)?.[0] ?? 0)),
+    me: own ? { ...inFull(own), rival: rivalOf(metric, table, own) } : null,
+    stayingOut: !roster.some((entrant) => entrant.userId === viewerId),
+  };
+}
+
+export async function readGroupTable(db: Db, scope: Scope, by: GroupMeasure): Promise<GroupRow[]> {
+  const [{ table }, groups] = await Promise.all([readTable(db, scope, true), listGroups(db, scope.clubId)]);
+  const athletes = table.map((row) => ({ ...row, groupIds: groupIdsIn(row.entrant, scope.range, scope.today) }));
+  return groupTable(scope.metric, by, groups, athletes);
+}
+
+const HISTORY_LENGTH: Record<Period, number> = { week: 12, month: 6, year: 3 };
+
+export async function readHistory(db: Db, viewerId: string, scope: Scope): Promise<PastPeriod[]> {
+  const ranges = periodsUpTo(scope.period, scope.range, HISTORY_LENGTH[scope.period]);
+  const [roster, values] = await Promise.all([
+    readRoster(db, scope.clubId, scope.groupId !== undefined),
+    valuesIn(db, scope, ranges),
+  ]);
+  return ranges.map((range, index) => {
+    const table = standingsIn(roster, scope, range, (userId) => values.get(userId)?.[index]);
+    const me = leadersOf(scope.metric, table, Infinity).find((row) => row.userId === viewerId) ?? null;
+    return { ...range, total: totalOf(table), winners: leadersOf(scope.metric, table, 1), me };
+  });
+}
+
+export async function readBreakdown(
+  db: Db,
+  viewer: Member,
+  scope: Scope,
+  userId: string,
+  paging: PageRequest,
+): Promise<Breakdown> {
+  const [roster, all] = await Promise.all([
+    readRoster(db, scope.clubId, false),
+    sessionsOf(db, scope, scope.range, userId),
+  ]);
+  const isOwn = userId === viewer.userId;
+  const name = roster.find((entrant) => entrant.userId === userId)?.name ?? (isOwn ? 'You' : undefined);
+  const sessions = all.filter((session) => session.exclusionReason === null || isOwn || viewer.role === 'admin');
+  const shown = partsAsShown(
+    scope.metric,
+    sessions.map((session) => session.value),
+  );
+  const items = sessions.map((session, index) => ({ ...session, shownValue: shown[index]! }));
+  return { ...slicePage(items, paging), ...scope.range, name: found(name, 'ranked member'), value: totalOf(sessions) };
+}
