@@ -6,8 +6,19 @@ const project = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['<rootDir>/{app,src,test}/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/test/device.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@club/core/(.*)$': '<rootDir>/../core/src/$1' },
-  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED}))`],
+  moduleNameMapper: {
+    // Node has no XMLHttpRequest.
+    '^axios$': '<rootDir>/../node_modules/axios/dist/node/axios.cjs',
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@club/core/(.*)$': '<rootDir>/../core/src/$1',
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED}))`, '/(scripts|backend)/'],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/test/demo-server.js',
+  globalTeardown: '<rootDir>/test/demo-server-stop.js',
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

@@ -33,3 +33,6 @@ export async function whenStale(stamp, inputs, make) {
   await make();
   writeFileSync(stamp, digest);
 }
+
+export const whenNotInstalled = (install) =>
+  whenStale(inRoot('node_modules/.installed'), [inRoot('package-lock.json')], install);

@@ -23,6 +23,7 @@ export async function serve(services: Services, modules: Module[]): Promise<void
 
 /** Ends the process on a failed start, with a plain message where the operator can put it right. */
 export function exitWith(error: unknown): never {
-  console.error(error instanceof SetupError ? error.message : error);
+  const fromSystem = error instanceof Error && 'syscall' in error;
+  console.error(error instanceof SetupError || fromSystem ? error.message : error);
   process.exit(1);
 }

@@ -6,6 +6,9 @@ export class SetupError extends Error {}
 
 const url = (protocol: RegExp, example: string): z.ZodURL => z.url({ protocol, error: `must look like ${example}` });
 
+const commaList = (value: string): string[] => value.split(',').map((item) => item.trim().toLowerCase());
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
 const variables = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -23,7 +26,13 @@ const variables = z.object({
   MAPBOX_TOKEN: z.string().startsWith('pk.', 'must be a public token (pk.…), since members’ devices get it').optional(),
   STORAGE_PER_USER_GB: z.coerce.number('must be a number').positive().default(5),
   CLUB_FOUNDERS: z.string().optional(),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .refine(
+      (list) => commaList(list).every((item) => proxyAddress.safeParse(item).success),
+      'must list IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
+    )
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
 });
 
@@ -45,7 +54,6 @@ export interface Settings {
 }
 
 const isLoopback = (address: string): boolean => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(address).hostname);
-const commaList = (value: string): string[] => value.split(',').map((item) => item.trim().toLowerCase());
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const parsed = variables.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));

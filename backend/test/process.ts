@@ -64,3 +64,5 @@ export async function startProcess(environment = {}, program = packagePath('dist
   }
   return { url, port: PORT, pid: child.pid, output: () => output, printed, mailTo, stop, ...people(url, mailTo) };
 }
+
+export const startDemoProcess = () => startProcess({}, packagePath('dist/server/demo.js'));

@@ -1,8 +1,10 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { SetupError } from '../../settings';
 import { startEmbedded } from './embedded';
 import { listenApart, listenOnPool, type Receiver } from './listen';
+import { offerPause } from './pause';
 import type { Tables } from './schema';
 
 /** The pool or a transaction. Inside a transaction use only that: the embedded database has one connection. */
@@ -39,7 +41,12 @@ export async function openDatabase(location: DatabaseLocation, log: Logger): Pro
   pool.on('error', (error) => log.warn({ err: error }, 'lost an idle database connection'));
   // A connection that breaks while in use fails its query, and must not end the process as well.
   pool.on('connect', (client) => client.on('error', () => {}));
+  await pool.query('select').catch((error: Error & { code?: string }) => {
+    throw new SetupError(`DATABASE_URL: cannot connect to PostgreSQL (${error.message || error.code})`);
+  });
   const stops: (() => Promise<void>)[] = [];
+  if (embedded && 'dataDir' in location && location.dataDir)
+    stops.push(await offerPause(pool, location.dataDir, embedded.spareSocketPath));
 
   return {
     db: new Kysely<Tables>({

@@ -13,9 +13,13 @@ import type { EmbeddedOptions } from './embedded.worker';
 
 export interface EmbeddedServer {
   poolConfig: PoolConfig;
+  /** A free address for another private socket. */
+  spareSocketPath: string;
   syncCount(): number;
   stop(): Promise<void>;
 }
+
+export class FolderInUse extends SetupError {}
 
 /** Two processes on one folder would silently lose rows. The system drops this lock when its process dies. */
 function lockFolder(dataDir: string): () => void {
@@ -23,7 +27,7 @@ function lockFolder(dataDir: string): () => void {
   const file = openSync(join(dataDir, 'database.lock'), 'a+');
   if (tryLock(file)) return () => closeSync(file);
   closeSync(file);
-  throw new SetupError(`DATA_DIR: another server is using the embedded database in ${dataDir}`);
+  throw new FolderInUse(`DATA_DIR: another server is using the embedded database in ${dataDir}`);
 }
 
 /** Starts PostgreSQL in a worker thread, in memory when there is no data folder. */
@@ -31,7 +35,9 @@ export async function startEmbedded(dataDir: string | null): Promise<EmbeddedSer
   const unlock = dataDir === null ? null : lockFolder(dataDir);
   // The socket takes no password, so it lives in a folder that only this user can enter.
   const socketFolder = mkdtempSync(join(tmpdir(), 'club-db-'));
-  const socketPath = process.platform === 'win32' ? `\\\\.\\pipe\\${randomUUID()}` : join(socketFolder, 'socket');
+  const socketNamed = (name: string): string =>
+    process.platform === 'win32' ? `\\\\.\\pipe\\${randomUUID()}` : join(socketFolder, name);
+  const socketPath = socketNamed('database');
   const syncs = new Int32Array(new SharedArrayBuffer(4));
   const options: EmbeddedOptions = { folder: dataDir && join(dataDir, 'database'), socketPath, syncs };
   const worker = new Worker(workerPath('embedded'), { workerData: options });
@@ -45,6 +51,7 @@ export async function startEmbedded(dataDir: string | null): Promise<EmbeddedSer
   return {
     // All connections share one session there, so more than one gives wrong results.
     poolConfig: { stream, user: 'postgres', database: 'postgres', ssl: false, max: 1, idleTimeoutMillis: 0 },
+    spareSocketPath: socketNamed('spare'),
     syncCount: () => Atomics.load(syncs, 0),
     async stop() {
       worker.postMessage('stop');

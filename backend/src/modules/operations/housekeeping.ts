@@ -1,6 +1,7 @@
 import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
+import { listTables } from '../../infra/database/catalog';
 import type { Job } from '../../infra/jobs';
 
 /** The embedded database never vacuums, analyses or checkpoints by itself. Wake this after writing much. */
@@ -9,11 +10,8 @@ export const tendDatabaseJob: Job = {
   everySec: 600,
   async run({ db, embeddedDatabase }) {
     if (!embeddedDatabase) return;
-    const { rows } = await sql<{
-      name: string;
-    }>`select tablename as name from pg_tables where schemaname = 'public'`.execute(db);
     // One table at a time lets requests in between.
-    for (const { name } of rows) await sql`vacuum analyze ${sql.id(name)}`.execute(db);
+    for (const { name } of await listTables(db)) await sql`vacuum analyze ${sql.id(name)}`.execute(db);
     await sql`checkpoint`.execute(db);
   },
 };

@@ -1,0 +1,28 @@
+import { act, configure, render } from '@testing-library/react-native';
+import axios from 'axios';
+import { Linking } from 'react-native';
+import { setCredentials } from '@/account';
+import { App } from '../app/App';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+export const serverUrl = process.env.DEMO_URL;
+
+/** One of the demo's members, with `get` and `post` to the API as them. */
+export async function demoUser(role) {
+  const { token, user } = (await axios.post(`${serverUrl}/auth/demo`, { role })).data;
+  const http = axios.create({ baseURL: serverUrl, headers: { authorization: `Bearer ${token}` } });
+  return {
+    id: user.id,
+    token,
+    get: async (path) => (await http.get(path)).data,
+    post: async (path, body) => (await http.post(path, body)).data,
+  };
+}
+
+/** Starts the whole app as a phone would from a link, signed in as the user if there is one. */
+export async function openApp(user, path = 'training') {
+  await act(() => setCredentials(user && { serverUrl, userId: user.id, token: user.token }));
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`clubtraining://${path}`);
+  return render(<App />);
+}
