@@ -23,6 +23,7 @@ export const rankingChoice = z.object({
 });
 export type RankingChoice = z.infer<typeof rankingChoice>;
 
+const metric = z.enum(METRICS);
 const range = { from: z.string(), to: z.string() };
 
 /** `value` is exact, in metres, hours, load or days. `place` comes from the value as shown. */
@@ -42,6 +43,7 @@ const ownRow = rankingRow.extend({ rival: z.object({ place: z.number(), gap: z.n
 export type OwnRow = z.infer<typeof ownRow>;
 
 const board = listOf(rankingRow).extend({
+  metric,
   ...range,
   /** In the club's time zone. */
   today: z.string(),
@@ -77,6 +79,9 @@ const pastPeriod = z.object({
 });
 export type PastPeriod = z.infer<typeof pastPeriod>;
 
+const history = z.object({ metric, period: z.enum(PERIODS), periods: z.array(pastPeriod) });
+export type History = z.infer<typeof history>;
+
 const countedSession = z.object({
   id,
   sport: rankedSport,
@@ -109,12 +114,12 @@ export const rankingsApi = {
   groups: endpoint('GET /clubs/:id/rankings/groups', 'Group against group', {
     params: byId,
     query: rankingChoice.omit({ groupId: true }).extend({ ...paging, by: z.enum(GROUP_MEASURES).default('perMember') }),
-    response: listOf(groupRow),
+    response: listOf(groupRow).extend({ metric, by: z.enum(GROUP_MEASURES) }),
   }),
   history: endpoint('GET /clubs/:id/rankings/history', 'Winners and own place up to this period, oldest first', {
     params: byId,
     query: rankingChoice,
-    response: z.object({ periods: z.array(pastPeriod) }),
+    response: history,
   }),
   breakdown: endpoint('GET /clubs/:id/rankings/members/:userId', 'The sessions that make up a row, newest first', {
     params: byIdAndUser,

@@ -15,10 +15,12 @@ export const rankingsModule: Module = {
     route(rankingsApi.csv, inClub('member'), async ({ grant, query }, services) =>
       exportTable(services.db, await scopeOf(services, grant, query)),
     ),
-    route(rankingsApi.groups, inClub('member'), async ({ grant, query }, services) =>
-      slicePage(await readGroupTable(services.db, await scopeOf(services, grant, query), query.by), query),
-    ),
+    route(rankingsApi.groups, inClub('member'), async ({ grant, query }, services) => ({
+      ...query,
+      ...slicePage(await readGroupTable(services.db, await scopeOf(services, grant, query), query.by), query),
+    })),
     route(rankingsApi.history, inClub('member'), async ({ grant, query }, services) => ({
+      ...query,
       periods: await readHistory(services.db, grant.userId, await scopeOf(services, grant, query)),
     })),
     route(rankingsApi.breakdown, inClub('member'), async ({ grant, params, query }, services) =>

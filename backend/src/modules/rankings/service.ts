@@ -43,6 +43,7 @@ export async function readBoard(db: Db, viewerId: string, scope: Scope, paging: 
   return {
     items: items.map(inFull),
     nextCursor,
+    metric,
     ...range,
     today,
     members: table.length,

@@ -1,3 +1,15 @@
 import type { Screens } from '@/navigation';
+import { BreakdownScreen } from './BreakdownScreen';
+import type { ChoiceParams } from './choice';
 
-export const rankingsScreens: Screens = {};
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      RankedSessions: { userId: string } & ChoiceParams;
+    }
+  }
+}
+
+export const rankingsScreens: Screens = {
+  RankedSessions: { path: 'rankings/:userId', title: 'Ranked sessions', component: BreakdownScreen },
+};

@@ -1,0 +1,106 @@
+import { stepsOf, type Metric } from '@club/core/club/rankings';
+import type { RankingRow } from '@club/core/contract/rankings';
+import { SPORT_NAMES } from '@club/core/training/sports';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Bar,
+  counted,
+  HUES,
+  Icon,
+  ordinal,
+  RADIUS,
+  Row,
+  SPACE,
+  SPORT_LOOK,
+  Stack,
+  Text,
+  Touchable,
+  useTheme,
+} from '@/ui';
+import { PlaceMark } from './PlaceMark';
+import { formatValue } from './words';
+
+interface AthleteRowProps {
+  row: RankingRow;
+  metric: Metric;
+  /** The leader's value, which fills the bar. */
+  most: number;
+  own: boolean;
+  onOpen: (userId: string) => void;
+}
+
+function PlaceChange({ gained }: { gained: number }): ReactElement {
+  const tone = gained > 0 ? 'green' : 'red';
+  return (
+    <Row gap="none" style={styles.change}>
+      {gained !== 0 && (
+        <>
+          <Icon name={gained > 0 ? 'caret-up' : 'caret-down'} tone={tone} size={12} />
+          <Text variant="label" tone={tone}>
+            {Math.abs(gained)}
+          </Text>
+        </>
+      )}
+    </Row>
+  );
+}
+
+export function AthleteRow({ row, metric, most, own, onOpen }: AthleteRowProps): ReactElement {
+  const { card, border } = useTheme();
+  const { userId, name, place, value, bySport, byHand, previousPlace } = row;
+  const earned = stepsOf(metric, value) > 0;
+  const gained = earned && previousPlace !== null ? previousPlace - place : 0;
+  const spoken = [
+    ordinal(place),
+    name,
+    formatValue(metric, value),
+    ...bySport.map((part) => `${SPORT_NAMES[part.sport]} ${formatValue(metric, part.value)}`),
+    gained !== 0 && `${gained > 0 ? 'up' : 'down'} ${counted(Math.abs(gained), 'place')}`,
+    byHand && 'includes time entered by hand',
+  ];
+  return (
+    <Touchable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => onOpen(userId)}
+      style={[styles.row, { backgroundColor: card, borderColor: own ? HUES.blue : border }]}
+    >
+      <PlaceMark place={place} earned={earned} />
+      <Stack grow gap="xs">
+        <Row gap="s">
+          <Row grow gap="xs">
+            <Text variant="strong" tone={own ? 'blue' : 'text'} numberOfLines={1}>
+              {name}
+            </Text>
+            {byHand && <Icon name="create-outline" tone="muted" size={14} />}
+          </Row>
+          <Text variant="strong" tone={earned ? 'text' : 'muted'} style={styles.value}>
+            {formatValue(metric, value)}
+          </Text>
+        </Row>
+        <Row gap="xs">
+          <Stack grow>
+            <Bar parts={bySport.map((part) => ({ share: part.value / most, hue: SPORT_LOOK[part.sport].hue }))} />
+          </Stack>
+          <PlaceChange gained={gained} />
+        </Row>
+      </Stack>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginBottom: 6,
+    paddingLeft: 10,
+    paddingRight: SPACE.m,
+    paddingVertical: SPACE.s,
+    borderWidth: 1,
+    borderRadius: RADIUS.tile,
+  },
+  value: { fontWeight: '900', flexShrink: 0 },
+  change: { minWidth: 34, minHeight: 16, justifyContent: 'flex-end' },
+});

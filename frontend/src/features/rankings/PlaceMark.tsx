@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE, Text, tint } from '@/ui';
+import { MEDAL_HUES } from './Podium';
+
+/** A place, on its medal's tint where it has `earned` one. */
+export function PlaceMark({ place, earned }: { place: number; earned: boolean }): ReactElement {
+  const hue = earned ? MEDAL_HUES[place] : undefined;
+  return (
+    <View style={[styles.mark, hue && { backgroundColor: tint(hue) }]}>
+      <Text variant="heading" tone={hue ?? (earned ? 'text' : 'muted')} style={styles.number}>
+        {place}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: {
+    minWidth: 36,
+    minHeight: 36,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  number: { fontWeight: '900' },
+});

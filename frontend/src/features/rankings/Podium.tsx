@@ -1,0 +1,109 @@
+import { leadersOf, type Metric } from '@club/core/club/rankings';
+import type { Board, RankingRow } from '@club/core/contract/rankings';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Avatar,
+  DARK,
+  HUES,
+  Icon,
+  ordinal,
+  RADIUS,
+  Row,
+  SPACE,
+  Stack,
+  Text,
+  Touchable,
+  useTheme,
+  type Hue,
+} from '@/ui';
+import { formatValue } from './words';
+
+/** Darkens the hero card, which keeps white text readable on it. */
+export const SHADE = `${DARK.page}47`;
+
+export const MEDAL_HUES: Record<number, Hue | undefined> = { 1: 'amber', 2: 'slate', 3: 'orange' };
+const RINGS = [HUES.amber, DARK.muted, HUES.orange];
+const STEP_HEIGHTS = [66, 54, 46];
+
+function Step({
+  row,
+  metric,
+  onOpen,
+}: {
+  row: RankingRow;
+  metric: Metric;
+  onOpen: (userId: string) => void;
+}): ReactElement {
+  const { userId, name, place, value } = row;
+  return (
+    <Touchable aria-label={`Podium: ${name}, ${ordinal(place)}`} onPress={() => onOpen(userId)} style={styles.column}>
+      <View style={[styles.ring, { backgroundColor: useTheme().card, borderColor: RINGS[place - 1] }]}>
+        <Avatar name={name} size={place === 1 ? 46 : 38} />
+      </View>
+      <Text variant="label" tone="onSolid" centered numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+      <Stack gap="none" align="center" style={[styles.step, { minHeight: STEP_HEIGHTS[place - 1] }]}>
+        <Row gap="xs">
+          {place === 1 && <Icon name="trophy" tone="onSolid" size={15} />}
+          <Text variant="heading" tone="onSolid" style={styles.place}>
+            {ordinal(place)}
+          </Text>
+        </Row>
+        <Text variant="label" tone="onSolid" centered>
+          {formatValue(metric, value)}
+        </Text>
+      </Stack>
+    </Touchable>
+  );
+}
+
+/** The first three, with the winner in the middle. Those who share a place stand on steps of one height. */
+export function Podium({ board, onOpen }: { board: Board; onOpen: (userId: string) => void }): ReactElement {
+  const leaders = leadersOf(board.metric, board.items, 3);
+  if (leaders.length === 0) {
+    return (
+      <Stack align="center" gap="xs" style={styles.empty}>
+        <Icon name="trophy-outline" tone="onSolid" size={32} />
+        <Text variant="heading" tone="onSolid" centered>
+          {board.to < board.today ? 'Nothing counted here' : 'The podium is open'}
+        </Text>
+        <Text tone="onSolid" centered>
+          Sessions count as soon as they are shared to the club.
+        </Text>
+      </Stack>
+    );
+  }
+  return (
+    <Row gap="xs" align="flex-end" style={styles.podium}>
+      {[leaders[1], leaders[0], leaders[2]].map((row, index) =>
+        row ? (
+          <Step key={row.userId} {...{ row, onOpen }} metric={board.metric} />
+        ) : (
+          <View key={index} style={styles.column}>
+            <View style={[styles.step, styles.vacant]} />
+          </View>
+        ),
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  podium: { width: '100%', maxWidth: 480, alignSelf: 'center', paddingHorizontal: SPACE.m },
+  column: { flex: 1, minWidth: 0, alignItems: 'center', gap: SPACE.xs },
+  ring: { borderRadius: RADIUS.round, borderWidth: 3 },
+  name: { maxWidth: '100%' },
+  step: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    padding: SPACE.xs,
+    borderTopLeftRadius: RADIUS.tile,
+    borderTopRightRadius: RADIUS.tile,
+    backgroundColor: SHADE,
+  },
+  vacant: { height: 28 },
+  place: { fontWeight: '900' },
+  empty: { padding: SPACE.l },
+});
