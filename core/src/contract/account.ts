@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { THRESHOLD_KINDS } from '../training/thresholds';
 import { role } from './clubs';
 import { endpoint } from './endpoint';
-import { day, decimal, id, requiredText, timeZone, whole } from './fields';
+import { day, decimal, id, listOf, paging, requiredText, timeZone, whole } from './fields';
 
 export const sex = z.enum(['f', 'm', 'x'], 'Choose one');
 export type Sex = z.infer<typeof sex>;
@@ -75,9 +75,29 @@ export type User = z.infer<typeof user>;
 export const profileChanges = profile.extend(preferences.shape).extend({ effectiveFrom: day }).partial();
 export type ProfileChanges = z.infer<typeof profileChanges>;
 
+/** How long a deletion can be cancelled. */
+export const DELETION_GRACE_DAYS = 14;
+
+const pushToken = z.object({ token: requiredText(400), platform: z.enum(['ios', 'android']) });
+export type PushToken = z.infer<typeof pushToken>;
+
+/** The id changes with the time or the wording, so a device compares only ids with what it has scheduled. */
+const reminder = z.object({ id: z.string(), at: z.string(), title: z.string(), body: z.string() });
+export type Reminder = z.infer<typeof reminder>;
+
 export const accountApi = {
   me: endpoint('GET /me', 'The signed-in user', { response: user }),
   update: endpoint('PATCH /me', 'Change the profile', { body: profileChanges, response: user }),
+  requestDeletion: endpoint('DELETE /me', 'Ask for the account to be deleted, and sign out everywhere', {
+    response: user,
+  }),
+  cancelDeletion: endpoint('DELETE /me/deletion', 'Keep the account after all', { response: user }),
+  download: endpoint('GET /me/data', "A zip of all the user's records and original files", {}),
+  registerDevice: endpoint('PUT /me/push-token', 'Name the device that schedules reminders', { body: pushToken }),
+  reminders: endpoint('GET /me/reminders', 'The coming reminders for a device to schedule, soonest first', {
+    query: z.object(paging),
+    response: listOf(reminder),
+  }),
   timeZones: endpoint('GET /time-zones', 'The names of all time zones', {
     response: z.object({ names: z.array(z.string()) }),
   }),

@@ -1,3 +1,1 @@
-import type { Module } from '../../http/route';
-
-export const healthModule: Module = { routes: [] };
+export { healthModule } from './routes';

@@ -1,3 +1,1 @@
-import type { Module } from '../../http/route';
-
-export const nutritionModule: Module = { routes: [] };
+export { nutritionModule } from './routes';
