@@ -1,3 +1,4 @@
-import type { Module } from '../../http/route';
-
-export const plansModule: Module = { routes: [] };
+export { absencesOf } from './absences';
+export { plansOf, type AthletePlan } from './athlete-plans';
+export { linkSessionToPlan, sportOfPlan } from './links';
+export { plansModule } from './routes';
