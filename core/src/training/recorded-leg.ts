@@ -39,7 +39,7 @@ export interface RecordedLeg {
   records: Records;
   /** Heart rate that a strap stored by itself, as it does under water. */
   strapHr?: { timeSec: ArrayLike<number>; hr: ArrayLike<number> };
-  /** When the timer stood still. */
+  /** When the timer stood still, in order. */
   stops?: [fromSec: number, toSec: number][];
   totals?: DeviceTotals;
   laps?: RecordedLap[];
