@@ -80,3 +80,10 @@ export const sessionsApi = {
     response: listOf(sessionSummary),
   }),
 };
+
+/** A session in the feed. `route` holds the unbroken lines of the trimmed route, as `[lat, lon]`. */
+export const sessionCard = sessionSummary.extend({
+  legs: z.array(sessionSummary),
+  route: z.array(z.array(z.tuple([z.number(), z.number()]))),
+});
+export type SessionCard = z.infer<typeof sessionCard>;

@@ -2,7 +2,9 @@ import type { HandEntry } from '@club/core/contract/sessions';
 import { defaultTitle } from '@club/core/training/titles';
 import { createOnce } from '../../http/create-once';
 import type { Services } from '../../services';
+import { linkSessionToPlan } from '../plans';
 import { takeAthlete } from './athlete';
+import { activeSpansOf, twinsOf } from './duplicates';
 import { readSession, type SessionRecord } from './rows';
 import { announceChange, requireOwnClubs, share } from './shares';
 import { typedStart } from './start';
@@ -18,6 +20,12 @@ export function addByHand(
     const athlete = await takeAthlete(tx, userId);
     const usualAudience = athlete.audienceOf(entry.clubId ?? null);
     const start = typedStart(athlete.timeZone, entry.startAt);
+    const sentBefore =
+      entry.id && (await tx.selectFrom('sessions').select('id').where('id', '=', entry.id).executeTakeFirst());
+    const [twin] = sentBefore
+      ? []
+      : await twinsOf(tx, userId, { sport, sportGuessed: false, ...start, activeSpans: activeSpansOf(durationSec) });
+    if (twin) return { ...twin, duplicate: true };
     const facts = { sport, ebike, durationSec, avgHr, effort, normPowerW: null, powerExcluded: false };
     const { id, created } = await createOnce(tx, 'sessions', 'userId', {
       ...facts,
@@ -40,6 +48,7 @@ export function addByHand(
     const session = await readSession(tx, id);
     if (!created) return session;
     await share(tx, now, [session], entry.clubIds ? requireOwnClubs(athlete.clubIds, entry.clubIds) : usualAudience);
+    await linkSessionToPlan(tx, session, entry.plannedSessionId);
     await announceChange(tx, athlete.clubIds);
     return session;
   });

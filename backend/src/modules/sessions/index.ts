@@ -1,1 +1,3 @@
+export { sessionCards } from './cards';
 export { sessionsModule } from './routes';
+export { storeLegs } from './store';

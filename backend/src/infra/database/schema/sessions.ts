@@ -1,8 +1,10 @@
 import type { Day } from '@club/core/calendar/days';
+import type { AnalysedLeg, Lap, Pool } from '@club/core/training/analysed-leg';
 import type { LoadFormula } from '@club/core/training/load';
+import type { Position } from '@club/core/training/route';
 import type { Sport } from '@club/core/training/sports';
 import type { Generated } from 'kysely';
-import type { Instant } from '../columns';
+import type { Instant, Json } from '../columns';
 
 export const sessionsSql = `
   create table sessions (
@@ -46,6 +48,29 @@ export const sessionsSql = `
   create index on sessions (user_id, start_at, id);
   create index on sessions (multisport_id) where multisport_id is not null;
   create index on sessions (file_key) where file_key is not null;
+
+  create table session_recordings (
+    session_id uuid primary key references sessions on delete cascade,
+    leg_index int not null,
+    max_power_w int,
+    avg_cadence int,
+    remarks text[] not null,
+    active_spans jsonb not null,
+    laps jsonb not null,
+    pool jsonb,
+    outline jsonb,
+    samples bytea not null
+  );
+
+  create table session_feedback (
+    id uuid primary key,
+    session_id uuid not null references sessions on delete cascade,
+    user_id uuid not null references users on delete cascade,
+    text text not null,
+    created_at timestamptz(3) not null
+  );
+  create index on session_feedback (session_id);
+  create index on session_feedback (user_id);
 
   create table session_heart_rates (
     session_id uuid primary key references sessions on delete cascade,
@@ -116,6 +141,25 @@ export interface SessionsTables {
     hrTyped: Generated<boolean>;
     createdAt: Instant;
   };
+  /** What only a session from a file has. */
+  sessionRecordings: {
+    sessionId: string;
+    /** Its place among the legs of its file. */
+    legIndex: number;
+    maxPowerW: number | null;
+    avgCadence: number | null;
+    remarks: string[];
+    /** Empty for a file without a date, which therefore overlaps nothing. */
+    activeSpans: Json<AnalysedLeg['activeSpans']>;
+    laps: Json<Lap[]>;
+    pool: Json<Pool> | null;
+    /** Untrimmed. */
+    outline: Json<Position[]> | null;
+    /** See `packSamples`. */
+    samples: Uint8Array;
+  };
+  /** What a coach (`userId`) wrote for the athlete alone. */
+  sessionFeedback: { id: string; sessionId: string; userId: string; text: string; createdAt: Instant };
   /** Lets a new max HR give new zones without reading samples. */
   sessionHeartRates: { sessionId: string; secondsByBpm: number[] };
   /** Present for every session with power, whatever its sport. See `packCurve`. */

@@ -1,0 +1,154 @@
+import { readFile } from 'node:fs/promises';
+import { wallTimeAt } from '@club/core/calendar/days';
+import type { SessionChanges } from '@club/core/contract/session-detail';
+import { conflict, invalid } from '../../http/refusal';
+import type { Db } from '../../infra/database/database';
+import type { Services } from '../../services';
+import type { PackedLeg } from '../../workout-files';
+import { takeAthlete, type LockedAthlete } from './athlete';
+import { activeSpansOf, twinsOf } from './duplicates';
+import { measuredIn, replaceRecording } from './recording';
+import { followingTitle, legsOf, readSession, rewriteSession, type SessionRecord } from './rows';
+import { announceChange, requireOwnClubs, setShares, sharedClubIds } from './shares';
+import { correctedStart, startOf, type Start } from './start';
+
+const rereadLeg = (..._: unknown[]): Promise<PackedLeg> => Promise.reject(invalid('sport', 'Cannot be changed yet'));
+
+type Kind = Pick<SessionRecord, 'sport' | 'sportGuessed' | 'ebike' | 'liftServed'>;
+
+/** Naming the sport, even the same one, confirms a guess. */
+function kindAfter(before: SessionRecord, changes: SessionChanges): Kind {
+  const { sport = before.sport, ebike = before.ebike } = changes;
+  const liftServed = sport === 'alpine' || (changes.liftServed ?? (before.liftServed && before.sport !== 'alpine'));
+  return { sport, ebike, liftServed, sportGuessed: before.sportGuessed && !changes.sport };
+}
+
+/** The sport and its flags decide what counts as a GPS jump and which records apply, so the file is read again. */
+async function reanalysed(
+  { db, files }: Services,
+  before: SessionRecord,
+  changes: SessionChanges,
+): Promise<PackedLeg | null> {
+  const kind = kindAfter(before, changes);
+  if (!before.fileKey || Object.entries(kind).every(([name, value]) => before[name as keyof Kind] === value))
+    return null;
+  const { legIndex } = await db
+    .selectFrom('sessionRecordings')
+    .select('legIndex')
+    .where('sessionId', '=', before.id)
+    .executeTakeFirstOrThrow();
+  const leg = await rereadLeg(await readFile(files.pathOf(before.fileKey)), legIndex, kind);
+  return kind.sportGuessed ? { ...leg, distanceBests: [] } : leg;
+}
+
+function typedFigures(before: SessionRecord, changes: SessionChanges, hrMeasured: boolean): Partial<SessionRecord> {
+  const {
+    durationSec = before.durationSec,
+    distanceM = before.distanceM,
+    elevGainM = before.elevGainM,
+    avgHr = before.avgHr,
+  } = changes;
+  if (avgHr !== before.avgHr && hrMeasured) throw invalid('avgHr', 'This session’s heart rate was measured');
+  const heartRate = avgHr === before.avgHr ? {} : { avgHr, hrTyped: avgHr !== null };
+  const totals = { durationSec, distanceM, elevGainM };
+  if (before.source === 'manual') return { ...totals, elapsedSec: durationSec, ...heartRate };
+  const changed = Object.entries(totals).find(([name, value]) => before[name as keyof typeof totals] !== value);
+  if (changed) throw invalid(changed[0], 'This figure comes from the file');
+  return heartRate;
+}
+
+function startAfter(athlete: LockedAthlete, before: SessionRecord, { startAt, date }: SessionChanges): Start {
+  const shown = wallTimeAt(Date.parse(before.startAt), before.utcOffsetMin);
+  const typed = startAt ?? (date ? date + shown.slice(10) : shown);
+  return typed === shown
+    ? startOf(Date.parse(before.startAt), before.utcOffsetMin)
+    : correctedStart(athlete.timeZone, before, typed);
+}
+
+/** Scores and saves one leg, unless that would make it the same as another session. */
+async function saveLeg(
+  tx: Db,
+  now: Date,
+  athlete: LockedAthlete,
+  before: SessionRecord,
+  next: SessionRecord,
+): Promise<void> {
+  const { secondsByBpm, activeSpans } = await tx
+    .selectFrom('sessions')
+    .leftJoin('sessionHeartRates as rates', 'rates.sessionId', 'id')
+    .leftJoin('sessionRecordings as recording', 'recording.sessionId', 'id')
+    .select(['secondsByBpm', 'activeSpans'])
+    .where('id', '=', next.id)
+    .executeTakeFirstOrThrow();
+  if (next.startAt !== before.startAt || next.sport !== before.sport || next.elapsedSec !== before.elapsedSec) {
+    const twins = await twinsOf(tx, athlete.id, { ...next, activeSpans: activeSpansOf(next.elapsedSec, activeSpans) });
+    const twin = twins.find(
+      ({ id, multisportId }) => id !== next.id && (!multisportId || multisportId !== next.multisportId),
+    );
+    if (twin) throw conflict('duplicate', `You already have “${twin.title}” at that time`);
+  }
+  await rewriteSession(tx, now, before, { ...next, ...athlete.score({ ...next, secondsByBpm }, next.date) });
+}
+
+async function audienceAfter(
+  tx: Db,
+  athlete: LockedAthlete,
+  session: SessionRecord,
+  changes: SessionChanges,
+): Promise<string[] | null> {
+  if (changes.private) return [];
+  if (changes.clubIds) return requireOwnClubs(athlete.clubIds, changes.clubIds);
+  if (changes.private === undefined || (await sharedClubIds(tx, session.id)).length > 0) return null;
+  return athlete.audienceOf(athlete.clubIds.find((id) => id === session.clubId) ?? athlete.clubIds[0] ?? null);
+}
+
+/** The start, the clubs and the hidden route hold for all legs of a multisport day. The rest is the leg's own. */
+export async function editSession(services: Services, id: string, changes: SessionChanges): Promise<void> {
+  const { db, clock } = services;
+  const read = await readSession(db, id);
+  const leg = await reanalysed(services, read, changes);
+  const now = clock.now();
+  await db.transaction().execute(async (tx) => {
+    const athlete = await takeAthlete(tx, read.userId);
+    const before = await readSession(tx, id);
+    if (before.fileKey !== read.fileKey) throw conflict('changed', 'This session just got a new file. Save again.');
+    const measured = await tx
+      .selectFrom('sessionHeartRates')
+      .select('sessionId')
+      .where('sessionId', '=', id)
+      .executeTakeFirst();
+    const { notes = before.notes, effort = before.effort, indoor = before.indoor } = changes;
+    const start = startAfter(athlete, before, changes);
+    const next = {
+      ...{ ...before, notes, effort, indoor, ...start, ...kindAfter(before, changes) },
+      ...(leg && measuredIn(leg, before)),
+      ...(before.hrTyped && { avgHr: before.avgHr, hrTyped: true }),
+      ...typedFigures(before, changes, measured !== undefined),
+    };
+    if (leg) await replaceRecording(tx, id, leg);
+    await saveLeg(tx, now, athlete, before, { ...next, title: followingTitle(before, next, changes.title) });
+
+    const shiftMs = Date.parse(start.startAt) - Date.parse(before.startAt);
+    const legs = await legsOf(tx, next);
+    for (const other of legs.filter((each) => each.id !== before.id && shiftMs !== 0)) {
+      await saveLeg(tx, now, athlete, other, {
+        ...other,
+        ...startOf(Date.parse(other.startAt) + shiftMs, start.utcOffsetMin),
+      });
+    }
+    const { routeHidden } = changes;
+    if (routeHidden !== undefined)
+      await tx
+        .updateTable('sessions')
+        .set({ routeHidden })
+        .where(
+          'id',
+          'in',
+          legs.map((each) => each.id),
+        )
+        .execute();
+    const audience = await audienceAfter(tx, athlete, before, changes);
+    if (audience) await setShares(tx, now, await legsOf(tx, next), audience);
+    await announceChange(tx, athlete.clubIds);
+  });
+}
