@@ -1,4 +1,2 @@
-import type { Module } from '../../http/route';
-
-export const inboxModule: Module = { routes: [] };
-export { notify } from './notify';
+export { notify, withdrawNotices } from './notify';
+export { inboxModule } from './routes';

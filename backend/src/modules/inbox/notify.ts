@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { NoticeKind } from '@club/core/contract/inbox';
 import { announce } from '../../infra/bus';
 import type { Db } from '../../infra/database/database';
 
@@ -7,18 +8,7 @@ export interface Notice {
   userIds: string[];
   /** Who caused it. They are not told, and the notice goes when their account does. */
   actorId: string | null;
-  kind:
-    | 'reply'
-    | 'opinion'
-    | 'report'
-    | 'feedback'
-    | 'plan'
-    | 'event'
-    | 'competition'
-    | 'result'
-    | 'ranking'
-    | 'member'
-    | 'threshold';
+  kind: NoticeKind;
   title: string;
   body: string;
   /** The screen that it opens, such as `/threads/<id>`. */
@@ -34,4 +24,9 @@ export async function notify(tx: Db, now: Date, { userIds, urgent = false, ...no
   const rows = recipients.map((userId) => ({ ...notice, id: randomUUID(), userId, mailDue: urgent, createdAt: now }));
   await tx.insertInto('notices').values(rows).execute();
   await announce(tx, ...recipients.map((userId) => ({ type: 'notice.created' as const, userId })));
+}
+
+/** Takes back the notices whose path starts like this, because what they quote was hidden or deleted. */
+export async function withdrawNotices(tx: Db, pathStart: string): Promise<void> {
+  await tx.deleteFrom('notices').where('path', 'like', `${pathStart}%`).execute();
 }

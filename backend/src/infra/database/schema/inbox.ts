@@ -1,3 +1,4 @@
+import type { NoticeKind } from '@club/core/contract/inbox';
 import type { Instant } from '../columns';
 
 export const inboxSql = `
@@ -15,6 +16,8 @@ export const inboxSql = `
     read_at timestamptz(3)
   );
   create index on notices (user_id, created_at desc, id desc);
+  create index on notices (path text_pattern_ops);
+  create index on notices (created_at) where mail_due;
 `;
 
 export interface InboxTables {
@@ -23,7 +26,7 @@ export interface InboxTables {
     userId: string;
     clubId: string;
     actorId: string | null;
-    kind: string;
+    kind: NoticeKind;
     title: string;
     body: string;
     path: string;

@@ -1,0 +1,48 @@
+import type { NewReply, Reply, ReplyChanges } from '@club/core/contract/feed';
+import { createOnce, idTaken } from '../../http/create-once';
+import { announce } from '../../infra/bus';
+import type { Services } from '../../services';
+import { requireRight, type Target } from './access';
+import { applyChange } from './changes';
+import { tellOfOpinion, tellOfReply } from './notices';
+import { attachPhotos } from './photos';
+import { readReply } from './queries';
+
+export function createReply(
+  { db, clock }: Services,
+  target: Target,
+  { photoKeys, ...written }: NewReply,
+): Promise<Reply> {
+  const { member, post } = target;
+  const now = clock.now();
+  return db.transaction().execute(async (tx) => {
+    const row = { ...written, postId: post.id, authorId: member.userId, createdAt: now };
+    const { id, created } = await createOnce(tx, 'replies', 'authorId', row);
+    if (created) await attachPhotos(tx, member.userId, { postId: post.id, replyId: id }, photoKeys);
+    const reply = await readReply(tx, member, id);
+    if (reply.postId !== post.id) throw idTaken();
+    if (created) await tellOfReply(tx, now, target, reply);
+    if (created && !post.hidden) await announce(tx, { type: 'reply.created', clubId: member.clubId, id });
+    return reply;
+  });
+}
+
+export function updateReply(services: Services, target: Target, changes: ReplyChanges): Promise<Reply> {
+  const { member, post } = target;
+  const id = target.replyId!;
+  if (changes.isExpertOpinion !== undefined) requireRight(target, 'highlight');
+  return applyChange(services, target, {
+    changes,
+    read: (db) => readReply(db, member, id),
+    async finish(tx, before, edited) {
+      // A mark vouches for the words that the coach read, so it does not outlast them.
+      const isExpertOpinion = changes.isExpertOpinion ?? (before.isExpertOpinion && !edited);
+      if (isExpertOpinion === before.isExpertOpinion) return;
+      await tx.updateTable('replies').set({ isExpertOpinion }).where('id', '=', id).execute();
+      const reply = await readReply(tx, member, id);
+      if (reply.hidden || post.hidden) return;
+      if (isExpertOpinion) await tellOfOpinion(tx, services.clock.now(), target, reply);
+      await announce(tx, { type: 'reply.opinion', clubId: member.clubId, id });
+    },
+  });
+}
