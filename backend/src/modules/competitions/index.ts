@@ -1,3 +1,2 @@
-import type { Module } from '../../http/route';
-
-export const competitionsModule: Module = { routes: [] };
+export { competitionsModule } from './routes';
+export { startsOf } from './starts';

@@ -1,3 +1,1 @@
-import type { Module } from '../../http/route';
-
-export const eventsModule: Module = { routes: [] };
+export { eventsModule } from './routes';
