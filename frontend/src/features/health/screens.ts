@@ -1,3 +1,12 @@
 import type { Screens } from '@/navigation';
+import { HealthScreen } from './HealthScreen';
 
-export const healthScreens: Screens = {};
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Health: { athleteId?: string } | undefined;
+    }
+  }
+}
+
+export const healthScreens: Screens = { Health: { path: 'health', title: 'Health', component: HealthScreen } };

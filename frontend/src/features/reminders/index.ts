@@ -1,1 +1,2 @@
+export { ReminderSwitch } from './ReminderSwitch';
 export { ReminderSync } from './ReminderSync';

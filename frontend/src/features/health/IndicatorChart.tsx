@@ -1,0 +1,54 @@
+import { dayNumber, eachDay, type Day, type DayRange } from '@club/core/calendar/days';
+import type { CheckIn } from '@club/core/contract/health';
+import type { ReactElement } from 'react';
+import { Card, formatRange, formatShortDay, Text } from '@/ui';
+import { Chart, dayAxis, DotMarks, extentOf, LineMark, useCursor, useCursorIndex } from '@/ui/charts';
+import { formatValue, type Indicator } from './indicators';
+
+interface IndicatorChartProps {
+  indicator: Indicator;
+  range: DayRange;
+  days: Map<Day, CheckIn>;
+}
+
+export function IndicatorChart({
+  indicator: { key, label, unit, hue, ticks },
+  range,
+  days,
+}: IndicatorChartProps): ReactElement {
+  const cursor = useCursor();
+  const dates = eachDay(range);
+  const series = { hue, xs: dates.map(dayNumber), ys: dates.map((date) => days.get(date)?.[key] ?? null) };
+  const newest = series.ys.findLastIndex((value) => value !== null);
+  const at = Math.min(useCursorIndex(cursor) ?? newest, dates.length - 1);
+  if (newest < 0) {
+    return (
+      <Card title={label}>
+        <Text tone="muted">Nothing logged in these days.</Text>
+      </Card>
+    );
+  }
+  const [low, high] = extentOf(series.ys);
+  const reading = `${formatShortDay(dates[at]!)}: ${formatValue(series.ys[at])} ${unit}`;
+  return (
+    <Card
+      title={label}
+      action={
+        <Text variant="strong" tone={hue}>
+          {reading}
+        </Text>
+      }
+    >
+      <Chart
+        height={150}
+        summary={`${label}, ${formatRange(range)}: from ${low} to ${high} ${unit}, last ${series.ys[newest]}`}
+        x={dayAxis(range, 0.5)}
+        y={{ domain: ticks ? extentOf(ticks) : [Math.max(0, low - 0.5), high + 0.5], ticks, format: formatValue }}
+        scrubbing={{ cursor, xs: series.xs, dots: [series] }}
+      >
+        <LineMark {...series} />
+        <DotMarks {...series} radius={3} />
+      </Chart>
+    </Card>
+  );
+}
