@@ -3,7 +3,7 @@ import type { Group, GroupChanges } from '@club/core/contract/clubs';
 import { sql } from 'kysely';
 import type { Member } from '../../http/access';
 import { createOnce } from '../../http/create-once';
-import { forbidden } from '../../http/refusal';
+import { forbidden, found } from '../../http/refusal';
 import { dayIn } from '../../infra/clock';
 import type { Db } from '../../infra/database/database';
 import type { Services } from '../../services';
@@ -14,6 +14,7 @@ export const listGroups = (db: Db, clubId: string): Promise<Group[]> =>
     .selectFrom('groups')
     .select(['id', 'clubId', 'name'])
     .where('clubId', '=', clubId)
+    .where('deleted', '=', false)
     .orderBy('name')
     .orderBy('id')
     .execute();
@@ -24,8 +25,11 @@ export async function requireGroups(db: Db, clubId: string, groupIds: string[]):
   if (!groupIds.every((id) => known.has(id))) throw forbidden('This group is not in this club');
 }
 
-const readGroup = (db: Db, id: string): Promise<Group> =>
-  db.selectFrom('groups').select(['id', 'clubId', 'name']).where('id', '=', id).executeTakeFirstOrThrow();
+const readGroup = async (db: Db, clubId: string, id: string): Promise<Group> =>
+  found(
+    (await listGroups(db, clubId)).find((group) => group.id === id.toLowerCase()),
+    'group',
+  );
 
 export async function createGroup(db: Db, admin: Member, group: { id?: string; name: string }): Promise<Group> {
   const { id } = await createOnce(db, 'groups', 'createdBy', {
@@ -33,7 +37,7 @@ export async function createGroup(db: Db, admin: Member, group: { id?: string; n
     clubId: admin.clubId,
     createdBy: admin.userId,
   });
-  return readGroup(db, id);
+  return readGroup(db, admin.clubId, id);
 }
 
 /** Ends each user's stay in each of the groups. Earlier days keep the groups that they had. */
@@ -75,11 +79,11 @@ export function updateGroup(
     await endStays(tx, [id], remove, today);
     await beginStays(tx, [id], add, today);
     await announceAccess(tx, clubId, [...add, ...remove.filter((userId) => known.has(userId))]);
-    return readGroup(tx, id);
+    return readGroup(tx, clubId, id);
   });
 }
 
-export function deleteGroup(db: Db, { clubId }: Member, id: string): Promise<void> {
+export function deleteGroup({ db, clock }: Services, { clubId, clubTimeZone }: Member, id: string): Promise<void> {
   return db.transaction().execute(async (tx) => {
     const stays = await tx
       .selectFrom('groupMembers')
@@ -87,11 +91,9 @@ export function deleteGroup(db: Db, { clubId }: Member, id: string): Promise<voi
       .where('groupId', '=', id)
       .where('leftOn', 'is', null)
       .execute();
-    await tx.deleteFrom('groups').where('id', '=', id).execute();
-    await announceAccess(
-      tx,
-      clubId,
-      stays.map((stay) => stay.userId),
-    );
+    const userIds = stays.map((stay) => stay.userId);
+    await endStays(tx, [id], userIds, dayIn(clubTimeZone, clock.now()));
+    await tx.updateTable('groups').set({ deleted: true }).where('id', '=', id).execute();
+    await announceAccess(tx, clubId, userIds);
   });
 }

@@ -37,8 +37,8 @@ export const clubsModule: Module = {
     route(clubsApi.updateGroup, inClubOf('groups', 'admin'), ({ grant, params, body }, services) =>
       updateGroup(services, grant, params.id, body),
     ),
-    route(clubsApi.deleteGroup, inClubOf('groups', 'admin'), ({ grant, params }, { db }) =>
-      deleteGroup(db, grant, params.id),
+    route(clubsApi.deleteGroup, inClubOf('groups', 'admin'), ({ grant, params }, services) =>
+      deleteGroup(services, grant, params.id),
     ),
   ],
 };

@@ -1,1 +1,2 @@
+export { announcePodium } from './podium';
 export { rankingsModule } from './routes';

@@ -4,10 +4,12 @@ import { slicePage } from '../../http/paging';
 import { route, type Module } from '../../http/route';
 import { exportTable } from './export';
 import { setExclusion, setStayingOut } from './fairness';
+import { podiumJob } from './podium';
 import { readBoard, readBreakdown, readGroupTable, readHistory } from './service';
 import { scopeOf } from './table';
 
 export const rankingsModule: Module = {
+  jobs: [podiumJob],
   routes: [
     route(rankingsApi.board, inClub('member'), async ({ grant, query }, services) =>
       readBoard(services.db, grant.userId, await scopeOf(services, grant, query), query),

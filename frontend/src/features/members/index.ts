@@ -1,2 +1,3 @@
-export { membersScreens } from './screens';
+export { LeaveClubButton } from './LeaveClubButton';
 export { MembersSection } from './MembersSection';
+export { membersScreens } from './screens';

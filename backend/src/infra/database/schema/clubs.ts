@@ -39,7 +39,8 @@ export const clubsSql = `
     id uuid primary key,
     club_id uuid not null references clubs on delete cascade,
     name text not null,
-    created_by uuid references users on delete set null
+    created_by uuid references users on delete set null,
+    deleted boolean not null default false
   );
   create index on groups (club_id);
 
@@ -86,7 +87,8 @@ export interface ClubsTables {
     birthYear: number | null;
     timeZone: string;
   };
-  groups: { id: string; clubId: string; name: string; createdBy: string | null };
+  /** A deleted group keeps its row, so that its members keep the plans of their past days. */
+  groups: { id: string; clubId: string; name: string; createdBy: string | null; deleted: Generated<boolean> };
   /** One stay in a group: from `joinedOn` up to the day before `leftOn`. */
   groupMembers: { groupId: string; userId: string; joinedOn: Day; leftOn: Day | null };
 }
