@@ -40,7 +40,12 @@ export async function deleteFood(services: Services, id: string): Promise<void> 
   const key = (await db.deleteFrom('foodEntries').where('id', '=', id).returning('photoKey').executeTakeFirst())
     ?.photoKey;
   if (!key) return;
-  const stillShown = await db.selectFrom('foodEntries').select('id').where('photoKey', '=', key).executeTakeFirst();
+  const stillShown = await db
+    .selectFrom('foodEntries')
+    .select('photoKey')
+    .where('photoKey', '=', key)
+    .unionAll(db.selectFrom('postPhotos').select('photoKey').where('photoKey', '=', key))
+    .executeTakeFirst();
   if (!stillShown) await deleteMedia(services, [key]);
 }
 

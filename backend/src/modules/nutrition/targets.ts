@@ -4,10 +4,11 @@ import { estimateTargets, type Targets } from '@club/core/nutrition/targets';
 import { thresholdsOn } from '@club/core/training/thresholds';
 import type { Db } from '../../infra/database/database';
 import type { Services } from '../../services';
+import { plansOf } from '../plans';
 import { lockAthlete, thresholdHistory } from '../thresholds';
 
-/** What was done that day, else what is planned. */
-async function trainingOn({ db }: Services, userId: string, date: Day): Promise<DayTargets['training']> {
+/** What was done that day, else what is still planned: a session that was missed or skipped needs no fuel. */
+async function trainingOn({ db, clock }: Services, userId: string, date: Day): Promise<DayTargets['training']> {
   const { seconds } = await db
     .selectFrom('sessions')
     .select((row) => row.fn.sum<number | null>('durationSec').as('seconds'))
@@ -15,7 +16,9 @@ async function trainingOn({ db }: Services, userId: string, date: Day): Promise<
     .where('date', '=', date)
     .executeTakeFirstOrThrow();
   if (seconds) return { minutes: seconds / 60, planned: false };
-  return { minutes: 0, planned: false };
+  const plans = await plansOf(db, { userIds: [userId], from: date, to: date, now: clock.now() });
+  const minutes = plans.reduce((sum, plan) => sum + (plan.status === 'planned' ? plan.durationMin : 0), 0);
+  return { minutes, planned: minutes > 0 };
 }
 
 export async function targetsOn(services: Services, userId: string, date: Day): Promise<DayTargets> {

@@ -3,6 +3,7 @@ import { dirname } from 'node:path';
 import type { Db } from '../../infra/database/database';
 import type { Job } from '../../infra/jobs';
 import type { Services } from '../../services';
+import { eraseAuthorship } from '../feed';
 import { fillAdminVacancy, membershipsOf, pointOfNoReturn } from './deletion';
 
 async function removeFiles({ db, files }: Services, userId: string): Promise<void> {
@@ -20,6 +21,7 @@ async function removeFiles({ db, files }: Services, userId: string): Promise<voi
 /** Foreign keys take nearly everything along with the user's row. */
 async function removeRows(tx: Db, { id, email }: { id: string; email: string }): Promise<void> {
   const clubs = await membershipsOf(tx, id);
+  await eraseAuthorship(tx, id);
   await tx.deleteFrom('signInLinks').where('email', '=', email).execute();
   await tx.deleteFrom('users').where('id', '=', id).execute();
   for (const { clubId } of clubs) {
