@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ANNOUNCEMENT_KINDS, MAX_PHOTOS, MAX_POST_LENGTH, POST_TYPES } from '../club/posts';
 import { endpoint } from './endpoint';
 import { byId, clientMadeId, id, listOf, paging, text } from './fields';
+import { sessionCard } from './sessions';
 
 const written = {
   id,
@@ -31,6 +32,7 @@ export const post = z.object({
   clubId: id,
   type: z.enum(POST_TYPES),
   sessionId: id.nullable(),
+  session: sessionCard.nullable(),
   pinned: z.boolean(),
   replyCount: z.number(),
   /** How many of its replies have open reports. Only for admins. */

@@ -21,7 +21,7 @@ export function createPost({ db, clock }: Services, author: Member, { photoKeys,
       await attachPhotos(tx, userId, { postId: id, replyId: null }, photoKeys);
       await announce(tx, { type: 'post.created', clubId, id });
     }
-    return readPost(tx, author, id);
+    return readPost({ db: tx, clock }, author, id);
   });
 }
 
@@ -31,7 +31,7 @@ export function updatePost(services: Services, target: Target, changes: PostChan
   if (pinned !== undefined) requireRight(target, 'highlight');
   return applyChange(services, target, {
     changes,
-    read: (db) => readPost(db, member, post.id),
+    read: (db) => readPost({ ...services, db }, member, post.id),
     async finish(tx) {
       if (pinned !== undefined) await tx.updateTable('posts').set({ pinned }).where('id', '=', post.id).execute();
     },

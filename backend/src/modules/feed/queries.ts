@@ -5,6 +5,8 @@ import type { Member } from '../../http/access';
 import { instantAndId, keysetPage, readCursor, type PageRequest } from '../../http/paging';
 import { found } from '../../http/refusal';
 import type { Db } from '../../infra/database/database';
+import type { Services } from '../../services';
+import { sessionCards } from '../sessions';
 import { inFeed } from './access';
 import { moderates, nameOf, notHiddenFrom, writtenColumns } from './columns';
 
@@ -38,8 +40,15 @@ const kudosOfMembers = sql`kudos k where k.post_id = p.id
 
 const reportedReplies = sql<number>`(select count(distinct reply_id) from reports where post_id = p.id)`;
 
+type Source = Pick<Services, 'db' | 'clock'>;
+
 /** The newest posts of the viewer's club that meet a condition on `p`. */
-async function findPosts(db: Db, viewer: Member, condition: RawBuilder<boolean>, limit = 1): Promise<Post[]> {
+async function findPosts(
+  { db, clock }: Source,
+  viewer: Member,
+  condition: RawBuilder<boolean>,
+  limit = 1,
+): Promise<Post[]> {
   const page = db
     .selectFrom('posts as p')
     .selectAll()
@@ -65,34 +74,40 @@ async function findPosts(db: Db, viewer: Member, condition: RawBuilder<boolean>,
     .orderBy('p.createdAt', 'desc')
     .orderBy('p.id', 'desc')
     .execute();
-  return rows.map((row) => ({ ...row, authorName: row.announcement?.clubName ?? row.authorName }));
+  const sessionIds = rows.flatMap((row) => row.sessionId ?? []);
+  const cards = await sessionCards(db, viewer.userId, sessionIds, clock.now());
+  return rows.map((row) => ({
+    ...row,
+    authorName: row.announcement?.clubName ?? row.authorName,
+    session: cards.get(row.sessionId ?? '') ?? null,
+  }));
 }
 
 const seenBy = (viewer: Member): RawBuilder<boolean> => sql`${notHiddenFrom(viewer, 'p')} and ${inFeed}`;
 const positionOf = ({ createdAt, id }: Post | Reply): string[] => [createdAt, id];
 
 export async function listFeed(
-  db: Db,
+  source: Source,
   viewer: Member,
   filter: FeedFilter,
   { cursor, limit }: PageRequest,
 ): Promise<Page<Post>> {
   const before = readCursor(instantAndId, cursor);
   const older = before ? sql`(p.created_at, p.id) < (${sql.join(before)})` : sql`true`;
-  const posts = await findPosts(db, viewer, sql`${FILTERS[filter]} and ${older} and ${seenBy(viewer)}`, limit + 1);
+  const posts = await findPosts(source, viewer, sql`${FILTERS[filter]} and ${older} and ${seenBy(viewer)}`, limit + 1);
   return keysetPage(posts, limit, positionOf);
 }
 
 /** For a caller whose access to the post has been checked. */
-export const readPost = async (db: Db, viewer: Member, id: string): Promise<Post> =>
-  found((await findPosts(db, viewer, sql`p.id = ${id}`))[0], 'post');
+export const readPost = async (source: Source, viewer: Member, id: string): Promise<Post> =>
+  found((await findPosts(source, viewer, sql`p.id = ${id}`))[0], 'post');
 
 /** All legs of a multisport day have the one post. */
-export async function findSessionPost(db: Db, viewer: Member, sessionId: string): Promise<Post | null> {
+export async function findSessionPost(source: Source, viewer: Member, sessionId: string): Promise<Post | null> {
   const legIds = sql`array(
     select leg.id from sessions s join sessions leg on leg.id = s.id or leg.multisport_id = s.multisport_id
     where s.id = ${sessionId})`;
-  return (await findPosts(db, viewer, sql`p.session_id = any(${legIds}) and ${seenBy(viewer)}`))[0] ?? null;
+  return (await findPosts(source, viewer, sql`p.session_id = any(${legIds}) and ${seenBy(viewer)}`))[0] ?? null;
 }
 
 const selectReplies = (db: Db, viewer: Member) =>

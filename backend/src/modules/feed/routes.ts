@@ -11,15 +11,21 @@ import { createReply, updateReply } from './replies';
 
 export const feedModule: Module = {
   routes: [
-    route(feedApi.feed, inClub('member'), ({ grant, query }, { db }) => listFeed(db, grant, query.filter, query)),
-    route(feedApi.unanswered, inClub('staff'), ({ grant, query }, { db }) => listFeed(db, grant, 'unanswered', query)),
-    route(feedApi.reported, inClub('admin'), ({ grant, query }, { db }) => listFeed(db, grant, 'reported', query)),
-    route(feedApi.sessionPost, inClub('member'), async ({ grant, query }, { db }) => ({
-      post: await findSessionPost(db, grant, query.sessionId),
+    route(feedApi.feed, inClub('member'), ({ grant, query }, services) =>
+      listFeed(services, grant, query.filter, query),
+    ),
+    route(feedApi.unanswered, inClub('staff'), ({ grant, query }, services) =>
+      listFeed(services, grant, 'unanswered', query),
+    ),
+    route(feedApi.reported, inClub('admin'), ({ grant, query }, services) =>
+      listFeed(services, grant, 'reported', query),
+    ),
+    route(feedApi.sessionPost, inClub('member'), async ({ grant, query }, services) => ({
+      post: await findSessionPost(services, grant, query.sessionId),
     })),
 
     route(feedApi.createPost, inClub('member'), ({ grant, body }, services) => createPost(services, grant, body)),
-    route(feedApi.post, onPost('see'), ({ grant }, { db }) => readPost(db, grant.member, grant.post.id)),
+    route(feedApi.post, onPost('see'), ({ grant }, services) => readPost(services, grant.member, grant.post.id)),
     route(feedApi.updatePost, onPost('see'), ({ grant, body }, services) => updatePost(services, grant, body)),
     route(feedApi.deletePost, onPost('remove'), ({ grant }, services) => remove(services, grant)),
     route(feedApi.kudos, onPost('see'), async ({ grant, query }, { db }) =>

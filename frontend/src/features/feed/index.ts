@@ -1,2 +1,3 @@
-export { feedScreens } from './screens';
 export { FeedSection } from './FeedSection';
+export { feedScreens } from './screens';
+export { SessionComments } from './SessionComments';

@@ -1,3 +1,16 @@
 import type { Screens } from '@/navigation';
+import { ComposeScreen } from './ComposeScreen';
+import { ThreadScreen } from './ThreadScreen';
 
-export const feedScreens: Screens = {};
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Compose: { type?: 'post' | 'question' } | undefined;
+    }
+  }
+}
+
+export const feedScreens: Screens = {
+  Compose: { path: 'compose', title: 'Compose', component: ComposeScreen },
+  Thread: { path: 'threads/:id', title: 'Thread', component: ThreadScreen },
+};
