@@ -1,3 +1,4 @@
+import { WORKOUT_LIMIT } from '@club/core/contract/media';
 import { tooLarge, unreadable } from '../http/refusal';
 
 /** Why a file gave no workout. An archive passes over the first two kinds, and reports the others as failures. */
@@ -12,8 +13,6 @@ export class FileFault extends Error {
     super(message);
   }
 }
-
-export const WORKOUT_LIMIT = { bytes: 64 * 1024 ** 2, message: 'A workout file can be at most 64 MB unpacked' };
 
 export const pastWorkoutLimit = (): FileFault => new FileFault('tooLarge', WORKOUT_LIMIT.message);
 

@@ -152,7 +152,7 @@ export async function readFit(bytes: Buffer): Promise<RecordedLeg[]> {
       laps: startingInside('lap').map(lapOf),
       pool:
         named.sport === 'swim' && sub_sport !== 'open_water' ? poolOf(summary, startingInside('length')) : undefined,
-      notes: damaged && index === spans.length - 1 ? [CUT_SHORT] : [],
+      notes: (damaged || all('session').length === 0) && index === spans.length - 1 ? [CUT_SHORT] : [],
     };
   });
 }

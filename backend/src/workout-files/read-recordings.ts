@@ -1,7 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import { gunzipSync } from 'node:zlib';
+import { WORKOUT_LIMIT } from '@club/core/contract/media';
 import type { RecordedLeg } from '@club/core/training/recorded-leg';
-import { FileFault, pastWorkoutLimit, WORKOUT_LIMIT } from './fault';
+import { FileFault, pastWorkoutLimit } from './fault';
 import { isFit } from './fit-messages';
 import { readFit } from './read-fit';
 import { readGpx } from './read-gpx';

@@ -3,6 +3,8 @@ import { endpoint } from './endpoint';
 import { clientMadeId, id } from './fields';
 import { sessionSummary, sport } from './sessions';
 
+export const WORKOUT_LIMIT = { bytes: 64 * 1024 ** 2, message: 'A workout file can be at most 64 MB unpacked' };
+
 const photoFields = z.object({ ...clientMadeId, kind: z.literal('photo') });
 
 export const workoutFields = z.object({

@@ -102,7 +102,10 @@ export interface CleanedSamples {
 }
 
 export function cleanSamples(leg: RecordedLeg, topMps: number): CleanedSamples {
-  const { track, powerSpikes, strayRecords } = mergeRecords(leg.records);
+  const { track, powerSpikes, strayRecords } = mergeRecords(
+    leg.records,
+    leg.totals?.timerSec ? leg.startSec : undefined,
+  );
   const { timeSec } = track;
   const stops = leg.stops ?? [];
   const stepSec = longestStepSec(timeSec);
@@ -144,9 +147,11 @@ export function cleanSamples(leg: RecordedLeg, topMps: number): CleanedSamples {
   };
 
   const jumps = travel?.jumps ?? [];
+  const gpsJumps = byPosition?.jumps.length ?? 0;
   const notes = [
     powerSpikes > 0 && `Dropped ${counted(powerSpikes, 'power reading')} above ${MAX_POWER_W} W.`,
-    jumps.length > 0 && `Dropped ${counted(jumps.length, byPosition ? 'GPS jump' : 'distance jump')}.`,
+    gpsJumps > 0 && `Dropped ${counted(gpsJumps, 'GPS jump')}.`,
+    gpsJumps === 0 && jumps.length > 0 && `Dropped ${counted(jumps.length, 'jump')} in distance.`,
     strayRecords > 0 && `Dropped ${counted(strayRecords, 'record')} with an impossible time.`,
   ];
   return {

@@ -32,7 +32,7 @@ function fastest(stretches: Stretch[], distanceM: number): DistanceBest | null {
   let bestSec = Infinity;
   let startSec = 0;
   function consider(fromSec: number, toSec: number): void {
-    if (toSec - fromSec >= bestSec) return;
+    if (!(toSec - fromSec < bestSec)) return;
     bestSec = toSec - fromSec;
     startSec = fromSec;
   }

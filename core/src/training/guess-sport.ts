@@ -1,6 +1,6 @@
 import { climbOf } from './climb';
 import type { Samples } from './samples';
-import { median, summarise } from './series';
+import { summarise } from './series';
 import type { Sport } from './sports';
 
 const MOVING_MPS = 0.4;
@@ -10,7 +10,7 @@ const FASTEST_RUN_MPS = 5.3;
 const LIFT_M_PER_HOUR = 1400;
 
 export function guessSport({ t, speedMps, powerW, altM, distanceM }: Samples): Sport {
-  const usualMps = (speedMps && median(speedMps.filter((speed) => speed > MOVING_MPS))) ?? 0;
+  const usualMps = summarise(speedMps, MOVING_MPS)?.mean ?? 0;
   if (usualMps === 0) return powerW ? 'bike' : 'other';
   const { gainM, lossM } = climbOf(altM);
   const isSteep = lossM > (summarise(distanceM)?.max ?? 0) / 15;

@@ -24,7 +24,7 @@ const DAY_SEC = 86_400;
 const FEW_RECORDS = 10;
 
 /** The rows in time order, without those whose clock was wrong: a few that lie a day from the rest, or any a year away. */
-function trustedRows(timeSec: ArrayLike<number>): number[] {
+function trustedRows(timeSec: ArrayLike<number>, knownStartSec = NaN): number[] {
   const rows: number[] = [];
   for (let row = 0; row < timeSec.length; row++) if (Number.isFinite(timeSec[row])) rows.push(row);
   rows.sort((a, b) => timeSec[a]! - timeSec[b]!);
@@ -38,7 +38,8 @@ function trustedRows(timeSec: ArrayLike<number>): number[] {
   if (runs.length < 2) return rows;
   const main = runs.reduce((longest, run) => (run.length > longest.length ? run : longest));
   const belongs = (run: number[]): boolean =>
-    run.length >= FEW_RECORDS && Math.abs(timeSec[run[0]!]! - timeSec[main[0]!]!) < 365 * DAY_SEC;
+    (run.length >= FEW_RECORDS || Math.abs(timeSec[run[0]!]! - knownStartSec) < DAY_SEC) &&
+    Math.abs(timeSec[run[0]!]! - timeSec[main[0]!]!) < 365 * DAY_SEC;
   return runs.filter((run) => run === main || belongs(run)).flat();
 }
 
@@ -56,8 +57,8 @@ export interface MergedRecords {
 }
 
 /** Sorts and merges the records, and drops what no sensor can have measured. A sensor that only says 0 is absent. */
-export function mergeRecords(records: Records): MergedRecords {
-  const rows = trustedRows(records.timeSec);
+export function mergeRecords(records: Records, knownStartSec?: number): MergedRecords {
+  const rows = trustedRows(records.timeSec, knownStartSec);
   const seconds: number[] = [];
   const targets = rows.map((row) => {
     const second = Math.round(records.timeSec[row]!);

@@ -1,3 +1,1 @@
-import type { Module } from '../../http/route';
-
-export const importsModule: Module = { routes: [] };
+export { importsModule } from './routes';

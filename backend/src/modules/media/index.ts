@@ -1,2 +1,2 @@
 export { savePhoto } from './photos';
-export { claimKey, deleteMedia, requireOwnPhotos, requireRoom, thumbnailName } from './store';
+export { claimKey, deleteMedia, requireOwnPhotos, noRoom, requireRoom, roomLeft, thumbnailName } from './store';

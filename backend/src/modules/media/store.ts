@@ -15,16 +15,22 @@ export async function claimKey(
   return { key: id.toLowerCase(), stored: row !== undefined };
 }
 
-export async function requireRoom({ db, settings }: Services, userId: string, bytes: number): Promise<void> {
+/** The bytes that a user may still store. */
+export async function roomLeft({ db, settings }: Services, userId: string): Promise<number> {
   const { used } = await db
     .selectFrom('media')
     .select((row) => row.fn.sum<number | null>('bytes').as('used'))
     .where('userId', '=', userId)
     .where('kind', '!=', 'archive')
     .executeTakeFirstOrThrow();
-  if ((used ?? 0) + bytes > settings.storagePerUserBytes) {
-    throw tooLarge(`Your files would pass the limit of ${settings.storagePerUserBytes / 1024 ** 3} GB per person`);
-  }
+  return settings.storagePerUserBytes - (used ?? 0);
+}
+
+export const noRoom = ({ settings }: Services): Error =>
+  tooLarge(`Your files would pass the limit of ${settings.storagePerUserBytes / 1024 ** 3} GB per person`);
+
+export async function requireRoom(services: Services, userId: string, bytes: number): Promise<void> {
+  if (bytes > (await roomLeft(services, userId))) throw noRoom(services);
 }
 
 /** A photo can be attached only by the person who uploaded it. */

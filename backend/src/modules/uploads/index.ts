@@ -1,1 +1,2 @@
+export { keepWorkout } from './keep-workout';
 export { uploadsModule } from './routes';

@@ -1,12 +1,15 @@
 import { createReadStream } from 'node:fs';
 import { mediaApi } from '@club/core/contract/media';
+import { uploadKeyApi } from '@club/core/contract/upload-key';
 import { signedIn, type Access } from '../../http/access';
 import { Download } from '../../http/download';
-import { forbidden, found, unreadable } from '../../http/refusal';
+import { forbidden, found } from '../../http/refusal';
 import { route, type Module } from '../../http/route';
 import { openUpload } from '../../http/upload';
 import { maySeePhoto } from '../feed';
 import { savePhoto, thumbnailName } from '../media';
+import { makeUploadKey, readUploadKey, revokeUploadKey } from './upload-key';
+import { uploadWorkout } from './workouts';
 
 const uploader: Access<unknown, void> = { ...signedIn, who: 'signed in, or an upload key', admitsUploadKey: true };
 
@@ -23,7 +26,8 @@ export const uploadsModule: Module = {
   routes: [
     route(mediaApi.upload, uploader, async ({ caller, request }, services) => {
       const upload = await openUpload(request, mediaApi.upload.form);
-      if (upload.fields.kind === 'workout') throw unreadable('no reader for its format');
+      const { fields } = upload;
+      if (fields.kind === 'workout') return uploadWorkout(services, caller.id, { ...upload, fields });
       if (caller.tokenKind === 'uploadKey') throw forbidden('An upload key can only upload workouts');
       return { key: await savePhoto(services, caller.id, upload) };
     }),
@@ -35,5 +39,8 @@ export const uploadsModule: Module = {
           )
         : new Download('application/octet-stream', createReadStream(files.pathOf(id)), fileName),
     ),
+    route(uploadKeyApi.read, signedIn, ({ caller }, services) => readUploadKey(services, caller.id)),
+    route(uploadKeyApi.make, signedIn, ({ caller }, services) => makeUploadKey(services, caller.id)),
+    route(uploadKeyApi.revoke, signedIn, ({ caller }, { db }) => revokeUploadKey(db, caller.id)),
   ],
 };
