@@ -1,13 +1,15 @@
 import { createReadStream } from 'node:fs';
 import type { Readable } from 'node:stream';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { ZipFile } from 'yazl';
 import { Download } from '../../http/download';
 import type { Db } from '../../infra/database/database';
 import type { Services } from '../../services';
 
 /** The columns that make a row someone's own. Others, such as `entered_by`, point at people from another's record. */
-const OWNER_COLUMNS = ['user_id', 'athlete_id', 'author_id'];
+const OWNER_COLUMNS = ['user_id', 'athlete_id', 'author_id', 'session_id'];
+/** Large, and nothing but a reading of the original files. */
+const DERIVED_TABLES = ['session_curves', 'session_heart_rates', 'session_recordings'];
 const SECRET_FIELDS = ['hash', 'routeSecret'];
 
 /** Read from the catalog, so that a table added later is in the download without anyone thinking of it. */
@@ -17,14 +19,19 @@ async function ownedTables(db: Db): Promise<{ name: string; owners: string[] }[]
     from pg_constraint c
     join pg_class t on t.oid = c.conrelid
     join pg_attribute a on a.attrelid = c.conrelid and a.attnum = c.conkey[1]
-    where c.confrelid = 'users'::regclass and a.attname = any(${OWNER_COLUMNS})
+    where c.contype = 'f' and a.attname = any(${OWNER_COLUMNS}) and t.relname != all(${DERIVED_TABLES})
     group by t.relname order by t.relname`.execute(db);
   return [{ name: 'users', owners: ['id'] }, ...rows];
 }
 
 async function recordsAsJson(db: Db, table: string, owners: string[], userId: string): Promise<Buffer> {
-  const isOwn = sql`${userId}::uuid in (${sql.join(owners.map((owner) => sql.ref(owner)))})`;
-  const { rows } = await sql`select * from ${sql.table(table)} where ${isOwn}`.execute(db);
+  const isOwn = (owner: string): RawBuilder<boolean> =>
+    owner === 'session_id'
+      ? sql`session_id in (select id from sessions where user_id = ${userId})`
+      : sql`${sql.ref(owner)} = ${userId}`;
+  const { rows } = await sql`select * from ${sql.table(table)} where ${sql.join(owners.map(isOwn), sql` or `)}`.execute(
+    db,
+  );
   return Buffer.from(
     JSON.stringify(rows, (key, value: unknown) => (SECRET_FIELDS.includes(key) ? undefined : value), 2),
   );

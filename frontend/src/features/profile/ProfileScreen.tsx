@@ -4,6 +4,7 @@ import { formatStopwatch } from '@club/core/text/stopwatch';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useAccount, useSignOut } from '@/account';
+import { LeaveClubButton } from '@/features/members';
 import {
   Avatar,
   Badge,
@@ -68,6 +69,7 @@ function ClubsCard(): ReactElement {
         <Button grow label="Join club" onPress={() => navigation.navigate('JoinClub')} />
         <Button grow label="Create club" onPress={() => navigation.navigate('CreateClub')} />
       </Row>
+      {active && <LeaveClubButton />}
     </Card>
   );
 }
