@@ -1,6 +1,6 @@
 export type Position = [lat: number, lon: number];
 
-const METRES_PER_DEGREE = 111_195;
+export const METRES_PER_DEGREE = 111_195;
 const RADIANS = Math.PI / 180;
 
 /** Degrees east of `from`, the short way round, so that a route may cross the date line. */

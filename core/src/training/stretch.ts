@@ -1,6 +1,7 @@
 import type { Samples } from './samples';
+import { firstRowFrom, presentValues, summarise } from './series';
 
-export interface Stretch {
+export interface StretchFigures {
   /** Timer time: pauses inside the stretch count for nothing. */
   durationSec: number;
   distanceM: number | null;
@@ -14,29 +15,29 @@ export interface Stretch {
   altChangeM: number | null;
 }
 
-const mean = (values: Float64Array): number | null =>
-  values.length ? values.reduce((a, b) => a + b) / values.length : null;
-const max = (values: Float64Array): number | null => (values.length ? values.reduce((a, b) => Math.max(a, b)) : null);
-const change = (values: Float64Array): number | null => (values.length > 1 ? values.at(-1)! - values[0]! : null);
+const changeIn = (values?: Float64Array | null): number | null =>
+  values && values.length > 1 ? values.at(-1)! - values[0]! : null;
 
 /** The figures of the elapsed seconds from `fromSec` up to `toSec`. */
-export function stretchOf(samples: Samples, fromSec: number, toSec: number): Stretch {
-  const rowAt = (sec: number): number => samples.t.findLastIndex((t) => t < sec) + 1;
-  const [first, end] = [rowAt(fromSec), rowAt(toSec)];
-  const known = (column: Float64Array | null, until = end): Float64Array =>
-    column?.subarray(first, until).filter((value) => !Number.isNaN(value)) ?? new Float64Array();
-  // A distance is a reading at the start of a second, so the stretch's last second ends at the next row.
-  const distances = known(samples.distanceM, end + 1);
-  const [hr, powerW, distanceM] = [known(samples.hr), known(samples.powerW), change(distances)];
+export function figuresBetween(samples: Samples, fromSec: number, toSec: number): StretchFigures {
+  const [first, end] = [firstRowFrom(samples.t, fromSec), firstRowFrom(samples.t, toSec)];
+  const [hr, powerW, speedMps] = [samples.hr, samples.powerW, samples.speedMps].map((column) =>
+    summarise(column?.subarray(first, end)),
+  );
+  // Distance and altitude are readings at the start of a second, so the last second ends at the next row.
+  const [distances, heights] = [samples.distanceM, samples.altM].map(
+    (column) => column && presentValues(column.subarray(first, end + 1)),
+  );
+  const distanceM = changeIn(distances);
   return {
     durationSec: Math.max(0, end - first),
     distanceM,
-    speedMps: distanceM === null ? mean(known(samples.speedMps)) : distanceM / (distances.length - 1),
-    avgHr: mean(hr),
-    maxHr: max(hr),
-    avgPowerW: mean(powerW),
-    maxPowerW: max(powerW),
-    avgCadence: mean(known(samples.cadence).filter((rpm) => rpm > 0)),
-    altChangeM: change(known(samples.altM, end + 1)),
+    speedMps: distances && distanceM !== null ? distanceM / (distances.length - 1) : (speedMps?.mean ?? null),
+    avgHr: hr?.mean ?? null,
+    maxHr: hr?.max ?? null,
+    avgPowerW: powerW?.mean ?? null,
+    maxPowerW: powerW?.max ?? null,
+    avgCadence: summarise(samples.cadence?.subarray(first, end), 0)?.mean ?? null,
+    altChangeM: changeIn(heights),
   };
 }

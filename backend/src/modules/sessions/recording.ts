@@ -1,4 +1,5 @@
 import { CURVE_GRID_VERSION, packCurve } from '@club/core/training/curve-grid';
+import { sql } from 'kysely';
 import type { Db } from '../../infra/database/database';
 import type { PackedLeg } from '../../workout-files';
 import type { SessionRecord } from './rows';
@@ -41,12 +42,11 @@ export function measuredIn(leg: PackedLeg, before?: SessionRecord): Measured {
 
 export const spansOf = (leg: PackedLeg): PackedLeg['activeSpans'] => (leg.startMs === null ? [] : leg.activeSpans);
 
-/** Writes what a file gives besides the session's own row. */
+/** Writes what a file gives besides the session's own row. It is one statement, since an import runs it by the thousand. */
 export async function saveRecording(tx: Db, sessionId: string, leg: PackedLeg): Promise<void> {
   const { legIndex, maxPowerW, avgCadence, pool, outline, secondsByBpm, curve, distanceBests } = leg;
-  await tx
-    .insertInto('sessionRecordings')
-    .values({
+  const inserts = [
+    tx.insertInto('sessionRecordings').values({
       sessionId,
       legIndex,
       maxPowerW,
@@ -57,19 +57,15 @@ export async function saveRecording(tx: Db, sessionId: string, leg: PackedLeg): 
       pool: pool && JSON.stringify(pool),
       outline: outline && JSON.stringify(outline),
       samples: leg.packedSamples,
-    })
-    .execute();
-  if (secondsByBpm) await tx.insertInto('sessionHeartRates').values({ sessionId, secondsByBpm }).execute();
-  if (curve)
-    await tx
-      .insertInto('sessionCurves')
-      .values({ sessionId, gridVersion: CURVE_GRID_VERSION, watts: packCurve(curve) })
-      .execute();
-  if (distanceBests.length)
-    await tx
-      .insertInto('sessionRecords')
-      .values(distanceBests.map((best) => ({ ...best, sessionId })))
-      .execute();
+    }),
+    secondsByBpm && tx.insertInto('sessionHeartRates').values({ sessionId, secondsByBpm }),
+    curve &&
+      tx.insertInto('sessionCurves').values({ sessionId, gridVersion: CURVE_GRID_VERSION, watts: packCurve(curve) }),
+    distanceBests.length > 0 &&
+      tx.insertInto('sessionRecords').values(distanceBests.map((best) => ({ ...best, sessionId }))),
+  ];
+  const steps = inserts.flatMap((insert, index) => (insert ? sql`${sql.id(`step${index}`)} as (${insert})` : []));
+  await sql`with ${sql.join(steps)} select`.execute(tx);
 }
 
 /** Records that the athlete has struck out stay so. */

@@ -1,6 +1,6 @@
 import { sessionApi } from '@club/core/contract/session-detail';
 import { sessionsApi } from '@club/core/contract/sessions';
-import { stretchOf } from '@club/core/training/stretch';
+import { figuresBetween } from '@club/core/training/stretch';
 import { thinSamples } from '@club/core/training/thinning';
 import { athleteOrCoach, ownerOf, signedIn } from '../../http/access';
 import { route, type Module } from '../../http/route';
@@ -33,7 +33,7 @@ export const sessionsModule: Module = {
     }),
     route(sessionApi.laps, sessionViewer, ({ grant }, services) => visibleLaps(services, grant)),
     route(sessionApi.stretch, sessionViewer, async ({ grant, query }, services) =>
-      stretchOf(await visibleSamples(services, grant), query.from, query.to),
+      figuresBetween(await visibleSamples(services, grant), query.from, query.to),
     ),
     route(sessionApi.giveFeedback, sessionCoach, ({ caller, grant, body }, services) =>
       giveFeedback(services, caller.id, grant, body),

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { forbidden } from '../../http/refusal';
 import { announce } from '../../infra/bus';
 import type { Db } from '../../infra/database/database';
@@ -36,51 +36,34 @@ export const announceChange = (tx: Db, clubIds: string[]): Promise<void> =>
 /** The leg that holds the day's post. */
 export const leadOf = (legs: Leg[]): Leg | undefined => legs.find((leg) => leg.sport !== 'transition') ?? legs[0];
 
+const idsOf = (legs: Leg[]): string[] => legs.map((leg) => leg.id);
+
 /** Shares the legs, and gives their day its one post in each club where no shared leg of the day has it yet. */
 export async function share(tx: Db, now: Date, legs: Leg[], clubIds: string[], day = legs): Promise<void> {
   const lead = leadOf(legs);
   if (!lead || clubIds.length === 0) return;
-  await tx
-    .insertInto('sessionShares')
-    .values(legs.flatMap((leg) => clubIds.map((clubId) => ({ sessionId: leg.id, clubId }))))
-    .onConflict((clash) => clash.doNothing())
-    .execute();
-  const existing = await tx
-    .selectFrom('posts')
-    .innerJoin('sessionShares as share', (join) =>
-      join.onRef('share.sessionId', '=', 'posts.sessionId').onRef('share.clubId', '=', 'posts.clubId'),
+  const { rows } = await sql<{ id: string; clubId: string }>`
+    with shares as (
+      insert into session_shares (session_id, club_id)
+      select leg, club from unnest(${idsOf(legs)}::uuid[]) as leg, unnest(${clubIds}::uuid[]) as club
+      on conflict do nothing
     )
-    .select('posts.clubId')
-    .where(
-      'posts.sessionId',
-      'in',
-      day.map((leg) => leg.id),
+    insert into posts (id, club_id, author_id, type, session_id, created_at)
+    select gen_random_uuid(), club, ${lead.userId}, 'sessionShare', ${lead.id}, ${postedAt(lead.startAt, now)}
+    from unnest(${clubIds}::uuid[]) as club
+    where club not in (
+      select club_id from posts left join session_shares share using (session_id, club_id)
+      where session_id = any(${idsOf(day)}) and (session_id = any(${idsOf(legs)}) or share.club_id is not null)
     )
-    .execute();
-  const posts = clubIds
-    .filter((clubId) => !existing.some((post) => post.clubId === clubId))
-    .map((clubId) => ({
-      id: randomUUID(),
-      clubId,
-      authorId: lead.userId,
-      type: 'sessionShare' as const,
-      sessionId: lead.id,
-      createdAt: postedAt(lead.startAt, now),
-    }));
-  if (posts.length === 0) return;
-  await tx.insertInto('posts').values(posts).execute();
-  await announce(tx, ...posts.map(({ id, clubId }) => ({ type: 'post.created' as const, clubId, id })));
+    returning id, club_id`.execute(tx);
+  await announce(tx, ...rows.map(({ id, clubId }) => ({ type: 'post.created' as const, clubId, id })));
 }
 
 /** A post outlives unsharing, since it holds the comments. The feed shows it only while the session is shared. */
 export async function setShares(tx: Db, now: Date, legs: Leg[], clubIds: string[]): Promise<void> {
   await tx
     .deleteFrom('sessionShares')
-    .where(
-      'sessionId',
-      'in',
-      legs.map((leg) => leg.id),
-    )
+    .where('sessionId', 'in', idsOf(legs))
     .$if(clubIds.length > 0, (query) => query.where('clubId', 'not in', clubIds))
     .execute();
   await share(tx, now, legs, clubIds);
