@@ -7,6 +7,7 @@ import { conflict, forbidden, invalid } from '../../http/refusal';
 import type { Db } from '../../infra/database/database';
 import type { Tables } from '../../infra/database/schema';
 import type { Services } from '../../services';
+import { postAnnouncement, type AnnouncementLine } from '../feed';
 import { notify } from '../inbox';
 import { pathOf } from './notices';
 import { lockRace, type Race } from './queries';
@@ -34,6 +35,12 @@ const inWords = (result: ClubResult): string =>
 /** Writes the race's one feed entry anew. */
 export async function publishResults(tx: Db, now: Date, race: Race): Promise<ClubResult[]> {
   const table = await resultsOf(tx, race.id);
+  const lines = table.flatMap((result, index): AnnouncementLine[] => [
+    ...(result.distance === table[index - 1]?.distance ? [] : [{ text: result.distance }]),
+    { userId: result.userId, place: result.place ?? undefined, text: formatFinish(result) },
+  ]);
+  const [key, title] = [`results ${race.id}`, `Results: ${race.name}`];
+  await postAnnouncement(tx, now, { clubId: race.clubId, key, kind: 'results', title, path: pathOf(race), lines });
   return table;
 }
 

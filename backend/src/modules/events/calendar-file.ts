@@ -6,6 +6,9 @@ import type { Services } from '../../services';
 import { isVisibleTo } from './access';
 import { inScope } from './queries';
 
+/** The library escapes line feeds, but not a carriage return by itself. */
+const plain = (text: string): string => text.replace(/\r\n?/g, '\n');
+
 /** Each week is an entry of its own in UTC, so that no calendar app has to know the club's clock changes. */
 export async function calendarFile(
   { db, settings }: Services,
@@ -26,9 +29,9 @@ export async function calendarFile(
       sequence: event.revision,
       start: Date.parse(event.startAt),
       end: Date.parse(event.endAt),
-      title: event.title,
-      location: event.place,
-      description: [event.notes, `${settings.publicUrl}/app/events/${event.id}`].filter(Boolean).join('\n\n'),
+      title: plain(event.title),
+      location: plain(event.place),
+      description: [plain(event.notes), `${settings.publicUrl}/app/events/${event.id}`].filter(Boolean).join('\n\n'),
       status: event.cancelled ? 'CANCELLED' : 'CONFIRMED',
     })),
     { productId: 'club-training' },

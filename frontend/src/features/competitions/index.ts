@@ -1,2 +1,3 @@
+export { NextRaceCard } from './NextRaceCard';
 export { competitionsScreens } from './screens';
 export { StartsTab } from './StartsTab';

@@ -1,0 +1,79 @@
+import { resultsApi, type PastResult } from '@club/core/contract/results';
+import { useState, type ReactElement } from 'react';
+import { useReadAll } from '@/api';
+import { Button, Chips, EmptyState, Loaded, Panes, Text } from '@/ui';
+import { seriesName } from './history-words';
+import { HistoryChart } from './HistoryChart';
+import { PastResultCard } from './PastResultCard';
+
+const PAGE = 20;
+
+function Results({ all }: { all: PastResult[] }): ReactElement {
+  const [chosen, choose] = useState('');
+  const [most, setMost] = useState(PAGE);
+  const newestOfEach = all.filter((result, index) => all.findIndex(({ series }) => series === result.series) === index);
+  const scoredIn = (series: string): PastResult[] =>
+    all.filter((result) => result.series === series && result.score !== null).reverse();
+  // With All chosen, the chart shows the series with the most to compare.
+  const [charted = []] = (chosen ? [chosen] : newestOfEach.map((result) => result.series))
+    .map(scoredIn)
+    .sort((a, b) => b.length - a.length);
+  const results = all.filter((result) => !chosen || result.series === chosen);
+  const options = newestOfEach.map((result) => ({
+    value: result.series,
+    label: seriesName(result),
+    sport: result.sport,
+  }));
+  return (
+    <>
+      {options.length > 1 && (
+        <Chips
+          scroll
+          label="Show"
+          options={[{ value: '', label: 'All' }, ...options]}
+          value={chosen}
+          onChange={choose}
+        />
+      )}
+      <Panes
+        first={
+          charted.length > 1 ? (
+            <HistoryChart key={charted[0]?.series} results={charted} />
+          ) : (
+            <Text tone="muted">
+              The chart starts with a second time over the same distance or, off road and on snow, a second place with
+              its field size.
+            </Text>
+          )
+        }
+        second={
+          <>
+            {results.slice(0, most).map((result) => (
+              <PastResultCard key={`${result.competitionId} ${result.distance}`} result={result} />
+            ))}
+            {results.length > most && <Button label="Show more" onPress={() => setMost(most + PAGE)} />}
+          </>
+        }
+      />
+    </>
+  );
+}
+
+export function History({ athleteId }: { athleteId: string }): ReactElement {
+  const query = useReadAll(resultsApi.history, { params: { id: athleteId }, query: {} });
+  return (
+    <Loaded query={query}>
+      {(results) =>
+        results.length > 0 ? (
+          <Results key={athleteId} all={results} />
+        ) : (
+          <EmptyState
+            icon="trophy-outline"
+            title="No results yet"
+            message="Results appear here once an admin enters them. To bring in an earlier race, propose it with its past date."
+          />
+        )
+      }
+    </Loaded>
+  );
+}

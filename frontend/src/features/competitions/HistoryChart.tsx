@@ -1,0 +1,59 @@
+import { dayNumber, daysBetween } from '@club/core/calendar/days';
+import type { PastResult } from '@club/core/contract/results';
+import { formatFinish } from '@club/core/races/results';
+import { formatStopwatch } from '@club/core/text/stopwatch';
+import type { ReactElement } from 'react';
+import { Card, dotted, Explain, formatDate, Metric, SPORT_LOOK, Text } from '@/ui';
+import { Chart, dayAxis, DotMarks, extentOf, LineMark, useCursor, useCursorIndex, type Axis } from '@/ui/charts';
+import { seriesName, topShare } from './history-words';
+
+const EXPLANATION =
+  'Times are compared only over the same sport and distance. In enduro, mountain biking and skiing every course is ' +
+  'different, so your place within the field is compared instead: 20th of 200 is the top 10%. Higher on the chart is better.';
+
+const STEPS_SEC = [0.5, 1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 21_600, 86_400];
+
+/** Faster is higher, with ticks on round times. Long races read in hours and minutes. */
+function timeAxis([best, worst]: [number, number]): Axis {
+  const hours = best >= 3600;
+  const step = STEPS_SEC.find((each) => each >= (worst - best) / 4 && (!hours || each >= 60)) ?? worst;
+  const [first, last] = [Math.ceil(best / step) - 1, Math.floor(worst / step) + 1];
+  return {
+    domain: [last * step, first * step],
+    ticks: Array.from({ length: last - first + 1 }, (_, index) => (first + index) * step),
+    format: (sec) => (hours ? formatStopwatch(sec / 60) : formatStopwatch(sec, 1)),
+  };
+}
+
+/** One series of results that have a score, oldest first. */
+export function HistoryChart({ results }: { results: PastResult[] }): ReactElement {
+  const cursor = useCursor();
+  const [first, last] = [results[0]!, results.at(-1)!];
+  const shown = results[useCursorIndex(cursor) ?? -1] ?? results.find((result) => result.personalBest) ?? last;
+  const [xs, ys] = [results.map((result) => dayNumber(result.day)), results.map((result) => result.score)];
+  const [{ hue }, byField] = [SPORT_LOOK[first.sport], first.measure === 'field'];
+  const scoreOf = (result: PastResult): string => (byField ? topShare(result.score ?? 0) : formatFinish(result));
+  return (
+    <Card title={seriesName(last)} action={<Explain title="the trend" text={EXPLANATION} />}>
+      <Metric label={shown.personalBest ? 'Personal best' : 'Result'} value={scoreOf(shown)} />
+      <Text variant="meta" numberOfLines={1}>
+        {dotted(formatDate(shown.day), shown.name)}
+      </Text>
+      <Chart
+        summary={`${seriesName(last)}: ${results.map((result) => `${formatDate(result.day)} ${scoreOf(result)}`).join(', ')}`}
+        x={dayAxis({ from: first.day, to: last.day }, Math.max(3, daysBetween(first.day, last.day) / 20))}
+        y={byField ? { domain: [extentOf(ys)[1], 0], format: (percent) => `${percent}%` } : timeAxis(extentOf(ys))}
+        scrubbing={{ cursor, xs, dots: [{ ys, hue }] }}
+      >
+        <LineMark xs={xs} ys={ys} hue={hue} />
+        <DotMarks xs={xs} ys={ys} hue={hue} />
+        <DotMarks
+          xs={xs}
+          ys={results.map((result) => (result.personalBest ? result.score : null))}
+          hue="amber"
+          radius={6}
+        />
+      </Chart>
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Avatar } from './Icon';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+
+/** Names under a caption that counts them. Nothing shows for nobody. */
+export function People({
+  caption,
+  people,
+  numbered,
+}: {
+  caption: string;
+  people: readonly { userId: string; name: string }[];
+  numbered?: boolean;
+}): ReactElement | null {
+  if (people.length === 0) return null;
+  return (
+    <Stack gap="s">
+      <Text variant="caption">{`${caption} · ${people.length}`}</Text>
+      <Row wrap gap="s">
+        {people.map(({ userId, name }, index) => (
+          <Row key={userId} gap="s" style={{ width: 150 }}>
+            <Avatar name={name} size={30} />
+            <Text numberOfLines={2}>{numbered ? `${index + 1}. ${name}` : name}</Text>
+          </Row>
+        ))}
+      </Row>
+    </Stack>
+  );
+}
