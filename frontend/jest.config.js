@@ -12,7 +12,8 @@ const project = (platform) => ({
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@club/core/(.*)$': '<rootDir>/../core/src/$1',
   },
-  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED}))`, '/(scripts|backend)/'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED}))`, '/(scripts|backend/test)/'],
 });
 
 module.exports = {

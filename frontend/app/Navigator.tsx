@@ -69,12 +69,8 @@ export function Navigator(): ReactElement {
         ))}
       </Stack.Navigator>
       <LiveUpdates />
-      {club && (
-        <>
-          <ReminderSync />
-          <UploadWatcher />
-        </>
-      )}
+      <ReminderSync />
+      {club && <UploadWatcher />}
     </NavigationContainer>
   );
 }

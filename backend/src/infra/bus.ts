@@ -2,27 +2,24 @@ import type { RealtimeEvent } from '@club/core/contract/realtime';
 import { sql } from 'kysely';
 import type { Database, Db } from './database/database';
 
-/** `access.changed` says that a user's clubs or tokens changed, so what their sockets may hear has too. */
-export type BusEvent = RealtimeEvent | { type: 'access.changed'; userId: string };
-
 /** Carries events to every server process on the database. */
 export interface Bus {
-  subscribe(listener: (event: BusEvent) => void): () => void;
+  subscribe(listener: (event: RealtimeEvent) => void): () => void;
 }
 
 const CHANNEL = 'club_events';
 
 /** Inside a transaction, the events go out when it commits, and never if it fails. */
-export async function announce(db: Db, ...events: BusEvent[]): Promise<void> {
+export async function announce(db: Db, ...events: RealtimeEvent[]): Promise<void> {
   if (events.length === 0) return;
   const payloads = events.map((event) => JSON.stringify(event));
   await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(db);
 }
 
 export async function createBus(database: Database): Promise<Bus> {
-  const listeners = new Set<(event: BusEvent) => void>();
+  const listeners = new Set<(event: RealtimeEvent) => void>();
   await database.listen(CHANNEL, (payload) => {
-    const event = JSON.parse(payload) as BusEvent;
+    const event = JSON.parse(payload) as RealtimeEvent;
     for (const listener of listeners) listener(event);
   });
   return {
