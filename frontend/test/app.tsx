@@ -22,6 +22,8 @@ export async function demoUser(role) {
 
 /** Starts the whole app as a phone would from a link, signed in as the user if there is one. */
 export async function openApp(user, path = 'training') {
+  // The app runs on real timers and a real network, so its updates come when they come and not inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await act(() => setCredentials(user && { serverUrl, userId: user.id, token: user.token }));
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`clubtraining://${path}`);
   return render(<App />);

@@ -1,7 +1,6 @@
 import type { Endpoint } from '@club/core/contract/endpoint';
 import { createStore } from 'zustand';
 import { ApiError, type Api } from '@/api/http';
-import { newId } from '@/platform/device';
 import { keepFile, releaseFile } from '@/platform/files';
 import type { DeviceStore, LocalFile, OtherTabs } from '@/platform/types';
 import { canBeTakenBack, deliver } from './delivery';
@@ -37,7 +36,6 @@ export class Outbox {
   }));
 
   private readonly prefix: string;
-  private lastPosition = 0;
   private flushing = Promise.resolve();
   private retryMs = FIRST_RETRY_MS;
   private retry: ReturnType<typeof setTimeout> | undefined;
@@ -61,10 +59,10 @@ export class Outbox {
   }
 
   async add({ method, path, summary }: Endpoint, draft: Draft<Endpoint>): Promise<void> {
-    // Ids sort in the order of writing, also after the device's clock was set back.
-    const newest = parseInt(this.state.getState().writes.at(-1)?.id ?? '0');
-    this.lastPosition = Math.max(Date.now(), newest + 1, this.lastPosition + 1);
-    const id = `${String(this.lastPosition).padStart(15, '0')}-${newId()}`;
+    // A stored counter keeps the order across tabs, whatever the device's clock does.
+    let position = 0;
+    await this.around.store.update<number>(`${this.around.userId}/outbox-count`, (count = 0) => (position = count + 1));
+    const id = String(position).padStart(12, '0');
     const fresh = {
       id,
       queuedAt: new Date().toISOString(),
