@@ -1,2 +1,3 @@
 export { analyticsScreens } from './screens';
 export { AnalyticsTab } from './AnalyticsTab';
+export { FormBadge, RiskBadge } from './badges';
