@@ -70,8 +70,10 @@ function legSpans(all: (name: string) => Message[], damaged: boolean): Span[] {
   }
   for (const lap of spansOf(all('lap'))) if (lap.startSec >= savedEndSec - 1) extend(lap);
   const knownEndSec = unsaved.at(-1)?.endSec ?? savedEndSec;
-  const later = all('record').filter((record) => secondsOf(record.timestamp) > knownEndSec);
-  const [startSec, endSec] = [secondsOf(later[0]?.timestamp), secondsOf(later.at(-1)?.timestamp)];
+  const later = Float64Array.from(all('record'), (record) => secondsOf(record.timestamp))
+    .filter((atSec) => atSec > knownEndSec)
+    .sort();
+  const [startSec = NaN, endSec = NaN] = [later[0], later.at(-1)];
   const summary = all('sport').at(-1) ?? all('session')[0] ?? {};
   if (endSec - startSec >= (spans.length + unsaved.length > 0 ? SHORTEST_UNSAVED_SEC : 1)) {
     extend({ startSec, endSec, summary });

@@ -1,0 +1,66 @@
+import type { mediaApi } from '@club/core/contract/media';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useToday } from '@/account';
+import type { Pending } from '@/offline';
+import { Badge, Bar, formatDay, IconButton, IconTile, Row, RowCard, SessionRow, Text } from '@/ui';
+import type { UploadResult } from './state';
+
+export function PendingUploadRow({
+  upload: { file, label, refusal, progress },
+  onDrop,
+}: {
+  upload: Pending<typeof mediaApi.upload>;
+  onDrop: () => Promise<void>;
+}): ReactElement {
+  const name = file?.name ?? label;
+  const stage = progress === null ? undefined : progress < 1 ? `Uploading, ${Math.round(progress * 100)}%` : 'Reading';
+  return (
+    <RowCard
+      leading={<IconTile icon={refusal ? 'alert-circle-outline' : 'document-outline'} hue={refusal ? 'red' : 'blue'} />}
+      title={name}
+      meta={stage}
+      action={progress === null && <IconButton icon="close" label={`Remove ${name}`} onPress={onDrop} />}
+    >
+      {refusal ? (
+        <Text tone="red" role="alert">
+          {refusal}
+        </Text>
+      ) : progress === null ? (
+        <Row>
+          <Badge dot hue="amber" label="Pending" />
+        </Row>
+      ) : (
+        <Bar parts={[{ share: progress, hue: 'blue' }]} />
+      )}
+    </RowCard>
+  );
+}
+
+export function ResultRows({ result: { fileName, answer } }: { result: UploadResult }): ReactElement {
+  const [navigation, today] = [useNavigation(), useToday()];
+  const { sessions = [], duplicates = [] } = answer;
+  const [duplicateId] = duplicates;
+  return (
+    <>
+      {sessions.map((session) => {
+        return (
+          <SessionRow key={session.id} session={session} when={formatDay(session.date, today)}>
+            <Row wrap gap="xs">
+              <Badge hue="green" icon="checkmark" label="Added" />
+              {session.sportGuessed && <Badge hue="amber" icon="help-circle-outline" label="Confirm the sport" />}
+            </Row>
+          </SessionRow>
+        );
+      })}
+      {duplicateId && (
+        <RowCard
+          leading={<IconTile icon="copy-outline" hue="slate" />}
+          title={fileName}
+          meta={`You already had ${duplicates.length > 1 ? `${duplicates.length} sessions of this file` : 'this session'}. Nothing counts twice.`}
+          onPress={() => navigation.navigate('Session', { id: duplicateId })}
+        />
+      )}
+    </>
+  );
+}
