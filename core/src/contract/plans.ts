@@ -59,6 +59,9 @@ export type NewPlannedSession = z.infer<typeof newPlannedSession>;
 export const planChanges = z.object({ ...workoutShape, date: day }).partial();
 export type PlanChanges = z.infer<typeof planChanges>;
 
+export const MOST_PHASE_WEEKS = 52;
+export const MOST_COPIED_WEEKS = 26;
+
 export const phaseWeek = z.object({ monday: z.string(), kind: z.enum(PHASE_KINDS), name: z.string() });
 export type PhaseWeek = z.infer<typeof phaseWeek>;
 
@@ -66,7 +69,7 @@ export const phaseChange = z
   .object({
     ...assigneeShape,
     fromMonday: monday,
-    weeks: whole(1, 52),
+    weeks: whole(1, MOST_PHASE_WEEKS),
     /** Null clears the weeks. */
     kind: z.enum(PHASE_KINDS).nullable(),
     name: text(40).default(''),
@@ -92,7 +95,7 @@ export const weekCopy = z
     fromMonday: monday,
     toMonday: monday,
     /** How many weeks in a row get a copy, from `toMonday` on. */
-    weeks: whole(1, 26).default(1),
+    weeks: whole(1, MOST_COPIED_WEEKS).default(1),
     /** Who gets the copies, if not the one whose week it is. */
     to: z.array(z.object(assigneeShape).refine(isOneAssignee, ONE_ASSIGNEE)).min(1).max(50).optional(),
     preview: z.boolean().default(false),
@@ -120,6 +123,7 @@ export type PlanImportFields = z.infer<typeof planImportFields>;
 
 export const planImport = planBatch.extend({
   errors: z.array(z.object({ row: z.number(), message: z.string() })),
+  ignoredColumns: z.array(z.string()),
   /** A date that reads both ways. Nothing more is read until `dateOrder` is given. */
   ambiguousDate: z.object({ row: z.number(), text: z.string(), dayFirst: day, monthFirst: day }).nullable(),
 });

@@ -1,18 +1,19 @@
 import { z } from 'zod';
-import { parseTarget, TARGET_TYPES } from '../planning/targets';
-import { STEP_KINDS, type Workout } from '../planning/workout';
+import { NO_GAUGE, parseTarget, TARGET_TYPES } from '../planning/targets';
+import { estimate, STEP_KINDS, type Workout } from '../planning/workout';
 import { TRAINING_SPORTS } from '../training/sports';
 import { endpoint } from './endpoint';
 import { byId, clientMadeId, id, listOf, paging, requiredText, text, whole } from './fields';
 
 const LONGEST_MIN = 2880;
+const MOST_STEPS = 300;
 const distanceM = whole(1, 1_000_000);
 
 const step = z.object({
   kind: z.enum(STEP_KINDS).default('work'),
   durationSec: z
-    .int('Enter a time such as 3:00')
-    .min(5, 'At least 0:05. Write minutes as 3:00.')
+    .int('Enter whole seconds')
+    .min(5, 'At least 5 seconds')
     .max(86_400, 'At most 24 hours')
     .nullable()
     .default(null),
@@ -48,14 +49,21 @@ export type WorkoutFields = z.infer<typeof workoutFields>;
 export const UNREADABLE_TARGET = 'Write a target such as Z2, 90%, 220 W or 4:30';
 
 /** The rules that span a workout's fields. */
-export function checkWorkout({ sport, durationMin, distanceM, blocks }: Workout, context: z.RefinementCtx): void {
+export function checkWorkout(workout: Workout, context: z.RefinementCtx): void {
+  const { sport, durationMin, distanceM, blocks } = workout;
   const refuse = (message: string, ...path: (string | number)[]): void =>
     context.addIssue({ code: 'custom', message, path });
   if (blocks.length === 0 && !durationMin && !distanceM) refuse('Enter a duration or a distance', 'durationMin');
+  const stepCount = blocks.reduce((count, { repeat, steps }) => count + repeat * steps.length, 0);
+  if (stepCount > MOST_STEPS) refuse(`With its repeats a session can have at most ${MOST_STEPS} steps`, 'blocks');
+  else if (context.issues.length === 0 && estimate(workout, NO_GAUGE).durationMin > LONGEST_MIN) {
+    refuse('This would take more than 48 hours', blocks.length > 0 ? 'blocks' : 'distanceM');
+  }
   blocks.forEach(({ steps }, blockIndex) =>
     steps.forEach((each, index) => {
       const at = ['blocks', blockIndex, 'steps', index];
-      if (!each.durationSec === !each.distanceM) refuse('Enter a time or a distance', ...at, 'durationSec');
+      if (!each.durationSec === !each.distanceM)
+        refuse('Write a length such as 10 min, 30 s or 400 m', ...at, 'durationSec');
       if (each.target && !parseTarget(each.target, sport)) refuse(UNREADABLE_TARGET, ...at, 'target');
     }),
   );

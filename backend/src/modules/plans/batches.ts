@@ -13,7 +13,7 @@ import { groupedBy, isForAny, requireAssignee, selectPlans, workoutColumns, type
 
 export type Draft = WorkoutFields & NamedAssignee & { date: Day; origin: string | null };
 
-export const MOST_AT_ONCE = 5000;
+const MOST_AT_ONCE = 5000;
 const MOST_SHOWN = 200;
 const ROWS_PER_INSERT = 1000;
 

@@ -1,17 +1,21 @@
 import { plansApi } from '@club/core/contract/plans';
 import { inClub, inClubOf, ownerOf, signedIn } from '../../http/access';
+import { Download } from '../../http/download';
 import { slicePage } from '../../http/paging';
 import { found } from '../../http/refusal';
 import { route, type Module } from '../../http/route';
+import { dayIn } from '../../infra/clock';
 import { addAbsence } from './absences';
 import { plannedAthlete, plannedAthleteOrStaff, sessionAthleteOrCoach } from './access';
 import { copyWeek, undoBatch } from './batches';
 import { changeFor, createPlan, deletePlan, setDropped, updatePlan } from './editing';
+import { importPlan, planTemplate } from './importing';
 import { libraryRoutes } from './library';
 import { chooseLink, plansNear, sportOfPlan } from './links';
 import { setPhase } from './phases';
 import { listPlanMembers, listPlans, readCalendar, readPlan } from './reading';
 import { setState } from './rows';
+import { watchFile } from './watch-file';
 
 const planner = inClubOf('plannedSessions', 'staff');
 
@@ -42,12 +46,20 @@ export const plansModule: Module = {
     route(plansApi.dropFor, planner, ({ grant, params }, services) => setDropped(services, grant, params, true)),
     route(plansApi.restoreFor, planner, ({ grant, params }, services) => setDropped(services, grant, params, false)),
     route(plansApi.copyWeek, inClub('staff'), ({ grant, body }, services) => copyWeek(services, grant, body)),
+    route(plansApi.importCsv, inClub('staff'), ({ grant, request }, services) => importPlan(services, grant, request)),
+    route(plansApi.template, inClub('staff'), async ({ grant }, { clock }) =>
+      planTemplate(dayIn(grant.clubTimeZone, clock.now())),
+    ),
     route(plansApi.undoBatch, inClub('staff'), ({ grant, params }, services) =>
       undoBatch(services, grant, params.batchId),
     ),
     route(plansApi.setPhase, inClub('staff'), ({ grant, body }, { db }) => setPhase(db, grant.clubId, body)),
     ...libraryRoutes,
 
+    route(plansApi.watchFile, plannedAthlete, async ({ grant, params }, services) => {
+      const plan = await readPlan(services, grant, params.id);
+      return new Download('application/vnd.ant.fit', watchFile(plan, services.clock.now()), `${plan.date}.fit`);
+    }),
     route(plansApi.skip, plannedAthlete, ({ caller, params, body }, { db }) =>
       setState(db, params.id, caller.id, { skipReason: body.reason }),
     ),

@@ -66,7 +66,12 @@ export interface NamedAssignee {
 export async function requireAssignee(db: Db, clubId: string, assignee: Assignee): Promise<NamedAssignee> {
   const [athleteId = null, groupId = null] = [assignee.athleteId?.toLowerCase(), assignee.groupId?.toLowerCase()];
   const query = groupId
-    ? db.selectFrom('groups').select('name').where('id', '=', groupId).where('clubId', '=', clubId)
+    ? db
+        .selectFrom('groups')
+        .select('name')
+        .where('id', '=', groupId)
+        .where('deleted', '=', false)
+        .where('clubId', '=', clubId)
     : db.selectFrom('currentMembers').select('name').where('userId', '=', athleteId).where('clubId', '=', clubId);
   const known = await query.executeTakeFirst();
   if (!known) throw forbidden(`This ${groupId ? 'group' : 'athlete'} is not in this club`);

@@ -1,1 +1,12 @@
+export { AbsenceSheet } from './AbsenceSheet';
+export { assigneeParams, type Whose } from './assignees';
+export { useCompletion } from './completion';
+export { CopyWeekSheet } from './CopyWeekSheet';
+export { putDown, useHand } from './hand';
+export { ABSENCE_LOOK, outcomeLook, PHASE_LOOK, planMeta } from './look';
+export { PhaseSheet } from './PhaseSheet';
+export { PlanCard } from './PlanCard';
+export { PlanComparison } from './PlanComparison';
+export { usePlanning } from './planning';
 export { plansScreens } from './screens';
+export { StepProfile } from './StepProfile';

@@ -1,0 +1,28 @@
+/** The effort from 1 to 10 whose load comes nearest to the planned one. */
+export const effortFor = ({ plannedLoad, durationMin }: { plannedLoad: number; durationMin: number }): number =>
+  Math.min(10, Math.max(1, Math.round(plannedLoad / (durationMin / 60) / 10)));
+
+/** Minutes from the start of a day. */
+export interface Slot {
+  startMin: number;
+  durationMin: number;
+}
+
+const DAY_MIN = 1440;
+
+/**
+ * When a session that has no time of its own is put: at the wish, or else right before or after another, as near to
+ * the wish as can be. Overlapping one would make it that session's duplicate.
+ */
+export function freeStart(wish: Slot, taken: Slot[]): number {
+  const { durationMin } = wish;
+  const wishMin = Math.max(0, wish.startMin);
+  const isFree = (startMin: number): boolean =>
+    startMin >= 0 &&
+    startMin < DAY_MIN &&
+    taken.every((slot) => startMin + durationMin <= slot.startMin || slot.startMin + slot.durationMin <= startMin);
+  const starts = [wishMin, ...taken.flatMap((slot) => [slot.startMin - durationMin, slot.startMin + slot.durationMin])];
+  // An earlier start is preferred, since a later one may lie in the future.
+  const cost = (startMin: number): number => Math.abs(startMin - wishMin) + (startMin > wishMin ? DAY_MIN : 0);
+  return starts.filter(isFree).sort((a, b) => cost(a) - cost(b))[0] ?? wishMin;
+}

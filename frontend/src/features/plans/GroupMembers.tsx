@@ -1,0 +1,59 @@
+import { plansApi, type PlanMember } from '@club/core/contract/plans';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useReadAll, useWrite } from '@/api';
+import { Avatar, Badge, Button, Card, ListRow, Loaded, Row, Text } from '@/ui';
+import { outcomeLook } from './look';
+
+function MemberRow({ planId, member }: { planId: string; member: PlanMember }): ReactElement {
+  const [navigation, restore] = [useNavigation(), useWrite(plansApi.restoreFor)];
+  const { userId, name, dropped, ownVersionId } = member;
+  const badge = dropped ? { label: ownVersionId ? 'Own version' : 'Dropped' } : outcomeLook(member);
+  const open = (): void => navigation.navigate('PlannedSession', { id: ownVersionId ?? planId, athleteId: userId });
+  return (
+    <ListRow
+      leading={<Avatar name={name} size={36} />}
+      title={name}
+      onPress={dropped && !ownVersionId ? undefined : open}
+      action={
+        dropped && (
+          <Button
+            kind="plain"
+            label="Restore"
+            spokenLabel={`Restore the group’s session for ${name}`}
+            onPress={() => restore({ params: { id: planId, userId } })}
+          />
+        )
+      }
+    >
+      {badge && (
+        <Row>
+          <Badge {...badge} />
+        </Row>
+      )}
+    </ListRow>
+  );
+}
+
+/** Whom a group's session is for. Each opens it in that athlete's numbers, to be changed or dropped for them alone. */
+export function GroupMembers({ planId }: { planId: string }): ReactElement {
+  const query = useReadAll(plansApi.members, { params: { id: planId }, query: {} });
+  return (
+    <Card title="Athletes">
+      <Loaded query={query}>
+        {(members) => (
+          <>
+            <Text variant="meta">
+              {members.length > 0
+                ? 'Open an athlete to change or drop the session for them alone.'
+                : 'Nobody is in this group on that day.'}
+            </Text>
+            {members.map((member) => (
+              <MemberRow key={member.userId} planId={planId} member={member} />
+            ))}
+          </>
+        )}
+      </Loaded>
+    </Card>
+  );
+}
