@@ -4,7 +4,7 @@ import { forbidden } from '../../http/refusal';
 
 /** Whether the event `e` is meant for the member `m`. Someone who has answered stays invited after leaving its group. */
 export const isInvited: RawBuilder<boolean> = sql`(
-  not e.for_group
+  e.group_id is null
   or exists (select from group_members g where g.group_id = e.group_id and g.user_id = m.user_id and g.left_on is null)
   or exists (select from rsvps r where r.event_id = e.id and r.user_id = m.user_id))`;
 

@@ -22,7 +22,7 @@ export function addEvent(
   const span = spanOf(clubTimeZone, fields.startAt, fields.endAt);
   const weeks = repeatWeeklyUntil ? laterWeeks(clubTimeZone, span, repeatWeeklyUntil) : [];
   const seriesId = repeatWeeklyUntil ? randomUUID() : null;
-  const row = { ...fields, ...span, clubId, seriesId, groupId, forGroup: groupId !== null, createdBy: userId };
+  const row = { ...fields, ...span, clubId, seriesId, groupId, createdBy: userId };
   return db.transaction().execute(async (tx) => {
     if (groupId) await requireGroups(tx, clubId, [groupId]);
     const { id, created } = await createOnce(tx, 'events', 'createdBy', row);
@@ -58,12 +58,10 @@ export function updateEvent(
   return db.transaction().execute(async (tx) => {
     const [events, now] = [await lockEvents(tx, id, scope), clock.now()];
     const [opened] = events;
-    if (fields.groupId) await requireGroups(tx, clubId, [fields.groupId]);
+
     const span = spanOf(clubTimeZone, startAt ?? opened.startAt, endAt ?? opened.endAt);
-    const changed = {
-      ...differences(opened, { ...fields, ...span, ...('groupId' in fields && { forGroup: fields.groupId !== null }) }),
-      ...(fields.cancelled && { cancelled: true }),
-    };
+    const changed = { ...differences(opened, { ...fields, ...span }), ...(fields.cancelled && { cancelled: true }) };
+    if (changed.groupId) await requireGroups(tx, clubId, [changed.groupId]);
     const told: EventRow[] = [];
     for (const before of events) {
       // To the nearest week, so that a week that was moved by itself falls back into step.

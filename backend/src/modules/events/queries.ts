@@ -43,7 +43,7 @@ function selectEvents(db: Db, userId: string) {
     .selectAll('e')
     .select([
       'clubs.timeZone',
-      sql<string | null>`case when e.for_group then coalesce(groups.name, 'A former group') end`.as('groupName'),
+      'groups.name as groupName',
       countOfYes(sql`not r.waitlisted`).as('goingCount'),
       countOfYes(sql`r.waitlisted`).as('waitlistCount'),
       rsvp.as('rsvp'),

@@ -32,12 +32,10 @@ const blankOn = (day: Day): NewEvent => ({
   ...{ startAt: `${day}T18:00`, endAt: `${day}T19:30` },
 });
 
-/** Nothing is chosen for the event of a deleted group, so that saving does not open it to the club. */
 const valuesOf = (event: ClubEvent): NewEvent => ({
   ...event,
   startAt: event.startWallTime,
   endAt: event.endWallTime,
-  groupId: event.groupId ?? (event.groupName ? undefined : null),
 });
 
 /** Moves the end along with the start, as calendar apps do. */

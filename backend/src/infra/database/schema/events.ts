@@ -7,8 +7,7 @@ export const eventsSql = `
     id uuid primary key,
     club_id uuid not null references clubs on delete cascade,
     series_id uuid,
-    for_group boolean not null,
-    group_id uuid references groups on delete set null,
+    group_id uuid references groups on delete cascade,
     type text not null,
     title text not null,
     start_at timestamptz(3) not null,
@@ -40,8 +39,6 @@ export interface EventsTables {
     id: string;
     clubId: string;
     seriesId: string | null;
-    /** Outlasts the group, so that deleting that neither loses its events nor opens them to the club. */
-    forGroup: boolean;
     groupId: string | null;
     type: ClubEvent['type'];
     title: string;
