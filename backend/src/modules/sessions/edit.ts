@@ -4,15 +4,13 @@ import type { SessionChanges } from '@club/core/contract/session-detail';
 import { conflict, invalid } from '../../http/refusal';
 import type { Db } from '../../infra/database/database';
 import type { Services } from '../../services';
-import type { PackedLeg } from '../../workout-files';
+import { refusalOf, rereadLeg, type PackedLeg } from '../../workout-files';
 import { takeAthlete, type LockedAthlete } from './athlete';
 import { activeSpansOf, twinsOf } from './duplicates';
 import { measuredIn, replaceRecording } from './recording';
 import { followingTitle, legsOf, readSession, rewriteSession, type SessionRecord } from './rows';
 import { announceChange, requireOwnClubs, setShares, sharedClubIds } from './shares';
 import { correctedStart, startOf, type Start } from './start';
-
-const rereadLeg = (..._: unknown[]): Promise<PackedLeg> => Promise.reject(invalid('sport', 'Cannot be changed yet'));
 
 type Kind = Pick<SessionRecord, 'sport' | 'sportGuessed' | 'ebike' | 'liftServed'>;
 
@@ -37,7 +35,9 @@ async function reanalysed(
     .select('legIndex')
     .where('sessionId', '=', before.id)
     .executeTakeFirstOrThrow();
-  const leg = await rereadLeg(await readFile(files.pathOf(before.fileKey)), legIndex, kind);
+  const leg = await rereadLeg(await readFile(files.pathOf(before.fileKey)), legIndex, kind).catch((error: unknown) => {
+    throw refusalOf(error);
+  });
   return kind.sportGuessed ? { ...leg, distanceBests: [] } : leg;
 }
 

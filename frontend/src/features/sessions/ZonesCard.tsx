@@ -1,0 +1,42 @@
+import { formatStopwatch } from '@club/core/text/stopwatch';
+import { zoneRanges } from '@club/core/training/zones';
+import type { ReactElement } from 'react';
+import { Bar, Card, formatNumber, Row, Stack, Text, type Hue } from '@/ui';
+
+const ZONES: [name: string, hue: Hue][] = [
+  ['Recovery', 'slate'],
+  ['Endurance', 'sky'],
+  ['Tempo', 'green'],
+  ['Threshold', 'amber'],
+  ['Maximum', 'red'],
+];
+
+function bpmOf(index: number, maxHr: number): string {
+  const { fromBpm, toBpm } = zoneRanges(maxHr)[index]!;
+  if (index === 0) return `up to ${toBpm} bpm`;
+  return index === ZONES.length - 1 ? `from ${fromBpm} bpm` : `${fromBpm}–${toBpm} bpm`;
+}
+
+export function ZonesCard({ zoneSec, maxHr }: { zoneSec: number[]; maxHr: number }): ReactElement {
+  const totalSec = zoneSec.reduce((sum, seconds) => sum + seconds, 0) || 1;
+  return (
+    <Card title="Heart-rate zones">
+      {ZONES.map(([name, hue], index) => {
+        const seconds = zoneSec[index] ?? 0;
+        return (
+          <Stack key={name} gap="xs">
+            <Row between gap="s">
+              <Text variant="strong">
+                Z{index + 1} {name} <Text variant="meta"> {bpmOf(index, maxHr)}</Text>
+              </Text>
+              <Text variant="strong" style={{ flexShrink: 0 }}>
+                {formatStopwatch(seconds)} <Text variant="meta"> {formatNumber((100 * seconds) / totalSec)}%</Text>
+              </Text>
+            </Row>
+            <Bar parts={[{ share: seconds / totalSec, hue }]} />
+          </Stack>
+        );
+      })}
+    </Card>
+  );
+}

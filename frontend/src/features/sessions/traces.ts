@@ -1,0 +1,97 @@
+import { paceMetres } from '@club/core/planning/targets';
+import { formatStopwatch } from '@club/core/text/stopwatch';
+import type { Sport } from '@club/core/training/sports';
+import { formatNumber, joined, paceOf, type Hue } from '@/ui';
+import { extentOf, type Axis } from '@/ui/charts';
+import { cadenceScale, cadenceUnit, readsSpeed, type Columns } from './figures';
+
+/** One chart's line, in the unit that it is read in. */
+export interface Trace {
+  name: string;
+  hue: Hue;
+  ys: (number | null)[];
+  axis: Axis;
+  write(value: number): string;
+  /** Its lowest and highest value, in words. */
+  range: string;
+}
+
+const ROUND_SECONDS = [5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 21_600, 86_400, 604_800];
+
+/** About `count` round times that cover the range. */
+function roundTimes(from: number, to: number, count: number): number[] {
+  const step = ROUND_SECONDS.find((each) => (to - from) / each <= count) ?? (to - from) / count;
+  const first = Math.floor(from / step);
+  return Array.from({ length: Math.max(1, Math.ceil(to / step) - first) + 1 }, (_, index) => (first + index) * step);
+}
+
+export const timeAxis = (endSec: number, count: number): Axis => ({
+  domain: [0, endSec],
+  ticks: roundTimes(0, endSec, count),
+  format: formatStopwatch,
+});
+
+/** Faster is up. A stop would flatten all the rest, so the axis ends a little below the slowest of the real going. */
+export function paceAxis(paces: (number | null)[]): Axis {
+  const sorted = paces.filter((pace) => pace !== null).sort((a, b) => a - b);
+  const [fastest = 0, slowest = 1] = [sorted[0], sorted[Math.floor(sorted.length * 0.96)]];
+  const ticks = roundTimes(fastest, slowest * 1.03, 3);
+  return { domain: [ticks.at(-1)!, ticks[0]!], ticks, format: formatStopwatch };
+}
+
+const STANDING_MPS = 0.25;
+
+function plain(
+  name: string,
+  hue: Hue,
+  ys: (number | null)[],
+  unit: string,
+  { fromZero = false, decimals = 0, leastSpan = 0 } = {},
+): Trace {
+  const [low, high] = extentOf(ys);
+  const axis: Axis = {
+    domain: [fromZero ? 0 : low, Math.max(high, low + leastSpan)],
+    format: (value) => formatNumber(value),
+  };
+  const write = (value: number): string => `${formatNumber(value, decimals)} ${unit}`;
+  return {
+    name,
+    hue,
+    ys,
+    axis,
+    write,
+    range: low === high ? write(high) : `${formatNumber(low, decimals)}–${write(high)}`,
+  };
+}
+
+function paceTrace(speeds: (number | null)[], sport: Sport): Trace {
+  if (readsSpeed(sport))
+    return plain(
+      'Speed',
+      'sky',
+      speeds.map((mps) => mps && mps * 3.6),
+      'km/h',
+      { fromZero: true, decimals: 1 },
+    );
+  const ys = speeds.map((mps) => (mps !== null && mps > STANDING_MPS ? paceMetres(sport) / mps : null));
+  const write = (pace: number): string => joined(paceOf(paceMetres(sport) / pace, sport));
+  return { name: 'Pace', hue: 'sky', ys, axis: paceAxis(ys), write, range: `best ${write(extentOf(ys)[0])}` };
+}
+
+/** The charts that the columns allow. */
+export function tracesOf({ hr, powerW, speedMps, altM, cadence }: Columns, sport: Sport): Trace[] {
+  return [
+    hr && plain('Heart rate', 'red', hr, 'bpm', { leastSpan: 20 }),
+    powerW && plain('Power', 'violet', powerW, 'W', { fromZero: true }),
+    speedMps?.some((mps) => mps !== null && mps > STANDING_MPS) && paceTrace(speedMps, sport),
+    altM && plain('Altitude', 'green', altM, 'm', { leastSpan: 40 }),
+    cadence?.some(Boolean) &&
+      plain(
+        'Cadence',
+        'amber',
+        cadence.map((rpm) => (rpm ? rpm * cadenceScale(sport) : null)),
+        cadenceUnit(sport),
+        { leastSpan: 20 },
+      ),
+  ].filter((trace) => !!trace);
+}
