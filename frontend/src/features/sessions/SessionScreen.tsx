@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api';
 import { SessionComments } from '@/features/feed';
+import { PlanComparison } from '@/features/plans';
 import type { ScreenProps } from '@/navigation';
 import { DetailScreen, IconButton, Loaded, Panes, useWide } from '@/ui';
 import { FeedbackCard } from './FeedbackCard';
@@ -60,6 +61,7 @@ function Breakdown({ session, focus }: { session: SessionDetail; focus: Focus })
           {wide && load}
           {wide && route}
           {zoneSec && thresholds?.maxHr ? <ZonesCard zoneSec={zoneSec} maxHr={thresholds.maxHr} /> : null}
+          {viewer !== 'mate' && <PlanComparison sessionId={id} />}
           <FeedbackCard session={session} />
           {viewer === 'owner' && <OwnerActions session={session} />}
           <SessionComments sessionId={id} />
