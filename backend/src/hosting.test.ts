@@ -1,29 +1,15 @@
-import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import pg from 'pg';
 import { SMTPServer } from 'smtp-server';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { client } from '../test/client';
-import { freePort, startProcess } from '../test/process';
-import { scratchFolder } from '../test/scratch';
+import { command, emptyHost, serveOn } from '../test/hosts';
+import { freePort } from '../test/process';
 import { startTestServer } from '../test/server';
 import { buildApp } from './app';
 import { startEmbedded } from './infra/database/embedded';
-import { packagePath } from './paths';
-
-const command = (words, env = {}) =>
-  promisify(execFile)(process.execPath, [packagePath('dist/server/main.js'), ...words], { env }).then(
-    ({ stdout }) => ({ code: 0, output: stdout }),
-    ({ code, stderr }) => ({ code, output: stderr }),
-  );
-
-function folder() {
-  const { path, remove } = scratchFolder();
-  onTestFinished(remove);
-  return path;
-}
 
 const server = await startTestServer({ CLUB_FOUNDERS: 'Chair@example.org', TRUSTED_PROXIES: '' });
 
@@ -84,13 +70,12 @@ test('mail goes through SMTP; when that fails, both the person and the log are t
   const port = await freePort();
   await once(smtp.listen(port, '127.0.0.1'), 'listening');
   const env = {
-    DATA_DIR: folder(),
+    ...(await emptyHost()),
     SMTP_URL: `smtp://127.0.0.1:${port}`,
     MAIL_FROM: 'club@example.org',
     LOG_LEVEL: 'info',
   };
-  const mailing = await startProcess(env);
-  onTestFinished(() => mailing.stop());
+  const mailing = await serveOn(env);
 
   expect((await command(['test-mail', 'chair@example.org'], env)).code).toBe(0);
   await mailing.anonymous.post('/auth/link', { email: 'robin@example.org' });
@@ -111,7 +96,7 @@ test('mail goes through SMTP; when that fails, both the person and the log are t
 
 describe('the embedded database', () => {
   test('syncs each commit to disk', async () => {
-    const embedded = await startEmbedded(folder());
+    const embedded = await startEmbedded((await emptyHost(false)).DATA_DIR);
     const pool = new pg.Pool(embedded.poolConfig);
     await pool.query('create table trial (n int)');
     const before = embedded.syncCount();
@@ -122,13 +107,12 @@ describe('the embedded database', () => {
   });
 
   test('refuses a second server, stops cleanly, and has its data after a restart', async () => {
-    const env = { DATA_DIR: folder() };
-    const first = await startProcess(env);
+    const env = await emptyHost(false);
+    const first = await serveOn(env);
     const club = await first.newClub({ name: 'Kept' });
     expect(await command([], env)).toMatchObject({ code: 1, output: expect.stringContaining('another server') });
     expect(await first.stop()).toBe(0);
-    const second = await startProcess(env);
-    onTestFinished(() => second.stop());
+    const second = await serveOn(env);
     expect(await client(second.url, club.admin.token).get(`/clubs/${club.id}`)).toMatchObject({ name: 'Kept' });
   });
 });

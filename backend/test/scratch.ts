@@ -26,3 +26,16 @@ export async function scratchDatabase() {
   url.pathname = name;
   return { url: url.href, remove: () => onServer(`drop database ${name} with (force)`) };
 }
+
+/** The settings for a server process with nothing in it yet, and how to clear up after it. */
+export async function scratchSettings(postgres = onRealPostgres) {
+  const [folder, database] = [scratchFolder(), postgres ? await scratchDatabase() : null];
+  async function remove() {
+    await database?.remove();
+    folder.remove();
+  }
+  return {
+    env: { DATA_DIR: folder.path, TRUSTED_PROXIES: '127.0.0.1', ...(database && { DATABASE_URL: database.url }) },
+    remove,
+  };
+}

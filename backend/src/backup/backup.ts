@@ -38,6 +38,7 @@ async function* linesOf(tx: Db, table: string, counts: Manifest['rows']): AsyncG
 
 /** All tables as of one moment. */
 async function addTables(zip: ZipFile, tx: Db): Promise<Manifest> {
+  await sql`set local time zone 'UTC'`.execute(tx);
   const tables = await listTables(tx);
   if (tables.length === 0) throw new SetupError('There is no data here. Check DATA_DIR and DATABASE_URL.');
   const rows: Manifest['rows'] = {};
