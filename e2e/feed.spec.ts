@@ -161,3 +161,21 @@ test('a comment below Session detail is on the session’s feed card', async ({ 
   await page.reload();
   await expect(shown(page, 'Even splits!')).toBeVisible();
 });
+
+test('a notice opens its thread at the reply, and unsent words are not lost without a question', async ({
+  server,
+  open,
+}) => {
+  const club = await server.newClub();
+  const post = await write(club.admin, club, 'Who is in?');
+  const mate = await club.join();
+  for (let number = 1; number <= 12; number++)
+    await mate.post(`/posts/${post.id}/replies`, { text: `Reply ${number}.` });
+  const page = await open(club.admin, 'inbox');
+  await shown(page, 'Reply 12.').click();
+  await field(page, 'Write a reply').fill('Half a thought');
+  await expect(shown(page, 'Reply 12.')).toBeInViewport();
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Write a reply')).toHaveValue('Half a thought');
+});

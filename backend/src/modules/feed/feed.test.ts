@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { fileForm } from '../../../test/client';
 import { startTestServer } from '../../../test/server';
+import { fitFile } from '../../../test/workouts';
 import { postAnnouncement } from './announcements';
 import { eraseAuthorship } from './erase';
 
@@ -132,6 +134,29 @@ test('a session’s card and thread are there only while a current member shares
   expect(await thread()).toMatchObject({ id: card.id, replyCount: 1 });
   await club.admin.delete(`/clubs/${club.id}/members/${athlete.id}`);
   expect([await feed(), await thread()]).toEqual([[], null]);
+});
+
+test('a triathlon is one card with a trimmed route, and each leg leads to its thread', async () => {
+  const { club, athlete, coach, feed } = await setUp();
+  const leg = (sport, hour, speedMps) => ({
+    sport,
+    start: `2026-05-01T${hour}:00:00Z`,
+    durationSec: 1800,
+    speedMps,
+    gps: sport !== 'swim',
+  });
+  const file = fitFile(leg('swim', 10, 1), leg('bike', 11, 9), leg('run', 12, 3));
+  const { sessions } = await athlete.post('/media', fileForm({ kind: 'workout', clubId: club.id }, 'race.fit', file));
+  const [card, ...others] = await feed();
+  expect([card.session.legs.map(({ sport }) => sport), others]).toEqual([['swim', 'bike', 'run'], []]);
+  for (const { id } of sessions)
+    expect((await coach.get(`/clubs/${club.id}/feed/session?sessionId=${id}`)).post.id).toBe(card.id);
+
+  const { lat, lon } = await athlete.get(`/sessions/${sessions[1].id}/samples`);
+  const metresFromStart = ([north, east]) =>
+    111_200 * Math.hypot(north - lat[0], (east - lon[0]) * Math.cos((north * Math.PI) / 180));
+  expect(card.session.route.flat().length).toBeGreaterThan(1);
+  expect(Math.min(...card.session.route.flat().map(metresFromStart))).toBeGreaterThan(300);
 });
 
 test('a deleted user is not named, and others’ replies outlast the purge', async () => {

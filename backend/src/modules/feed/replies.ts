@@ -2,9 +2,10 @@ import type { NewReply, Reply, ReplyChanges } from '@club/core/contract/feed';
 import { createOnce, idTaken } from '../../http/create-once';
 import { announce } from '../../infra/bus';
 import type { Services } from '../../services';
+import { requoteNotices, withdrawNotices } from '../inbox';
 import { requireRight, type Target } from './access';
 import { applyChange } from './changes';
-import { tellOfOpinion, tellOfReply } from './notices';
+import { excerpt, pathOf, tellOfOpinion, tellOfReply } from './notices';
 import { attachPhotos } from './photos';
 import { readReply } from './queries';
 
@@ -35,10 +36,12 @@ export function updateReply(services: Services, target: Target, changes: ReplyCh
     changes,
     read: (db) => readReply(db, member, id),
     async finish(tx, before, edited) {
+      if (edited) await requoteNotices(tx, pathOf(target), excerpt(changes.text ?? before.text));
       // A mark vouches for the words that the coach read, so it does not outlast them.
       const isExpertOpinion = changes.isExpertOpinion ?? (before.isExpertOpinion && !edited);
       if (isExpertOpinion === before.isExpertOpinion) return;
       await tx.updateTable('replies').set({ isExpertOpinion }).where('id', '=', id).execute();
+      await withdrawNotices(tx, pathOf(target), 'opinion');
       const reply = await readReply(tx, member, id);
       if (reply.hidden || post.hidden) return;
       if (isExpertOpinion) await tellOfOpinion(tx, services.clock.now(), target, reply);

@@ -36,6 +36,8 @@ test('replies and opinions reach those whom they concern, and never the one who 
   expect(await titles(mate)).toEqual(['Your reply is now an expert opinion', 'Cem also replied']);
   expect(await titles(coach)).toEqual([]);
 
+  await mate.patch(`/replies/${reply.id}`, { text: 'Second thoughts' });
+  expect((await asker.list('/notices')).map(({ body }) => body)).toEqual(['Quite', 'Second thoughts']);
   await club.admin.patch(`/replies/${reply.id}`, { hidden: true });
   expect(await titles(asker)).toEqual(['Cem answered your question']);
   await coach.delete('/me');

@@ -1,2 +1,2 @@
-export { notify, withdrawNotices } from './notify';
+export { notify, requoteNotices, withdrawNotices } from './notify';
 export { inboxModule } from './routes';

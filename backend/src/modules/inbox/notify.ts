@@ -26,7 +26,13 @@ export async function notify(tx: Db, now: Date, { userIds, urgent = false, ...no
   await announce(tx, ...recipients.map((userId) => ({ type: 'notice.created' as const, userId })));
 }
 
-/** Takes back the notices whose path starts like this, because what they quote was hidden or deleted. */
-export async function withdrawNotices(tx: Db, pathStart: string): Promise<void> {
-  await tx.deleteFrom('notices').where('path', 'like', `${pathStart}%`).execute();
+/** Takes back the notices whose path starts like this, because what they tell of is no longer so. */
+export async function withdrawNotices(tx: Db, pathStart: string, kind?: NoticeKind): Promise<void> {
+  const all = tx.deleteFrom('notices').where('path', 'like', `${pathStart}%`);
+  await (kind ? all.where('kind', '=', kind) : all).execute();
+}
+
+/** Gives the notices of a path a new body, because what they quote was edited. A report quotes its reason. */
+export async function requoteNotices(tx: Db, path: string, body: string): Promise<void> {
+  await tx.updateTable('notices').set({ body }).where('path', '=', path).where('kind', '!=', 'report').execute();
 }

@@ -1,11 +1,11 @@
 import { feedApi, type Post } from '@club/core/contract/feed';
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClub } from '@/account';
 import { useQueue } from '@/offline';
-import { Button, counted, EmptyState, SPACE, Stack } from '@/ui';
+import { Button, counted, EmptyState, SPACE } from '@/ui';
 import { PagedList, useItems } from '@/ui/PagedList';
 import { useHeldArrivals } from './arrivals';
 import { notYetListed } from './drafts';
@@ -51,17 +51,16 @@ export function FeedList({ filter, header }: { filter: Filter; header?: ReactNod
     setReading(false);
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }
-  // Whoever has just written a post wants to see it.
-  const newestWrite = queue.pending.at(-1)?.id;
-  useEffect(() => void (newestWrite && list.current?.scrollToOffset({ offset: 0, animated: false })), [newestWrite]);
 
   const above = (
-    <Stack style={styles.above}>
+    <>
       {header}
       {pending.map((write) => (
-        <PendingMessage key={write.id} noun="Post" write={write} queue={queue} />
+        <View key={write.id} style={styles.pending}>
+          <PendingMessage noun="Post" write={write} queue={queue} />
+        </View>
       ))}
-    </Stack>
+    </>
   );
   const empty = pending.length === 0 && (
     <EmptyState {...filter.empty}>
@@ -91,6 +90,6 @@ export function FeedList({ filter, header }: { filter: Filter; header?: ReactNod
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  above: { paddingBottom: SPACE.m },
+  pending: { paddingBottom: SPACE.m },
   arrivals: { position: 'absolute', top: SPACE.s, alignSelf: 'center' },
 });

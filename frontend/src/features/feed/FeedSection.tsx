@@ -1,8 +1,10 @@
 import { holdsRank } from '@club/core/club/roles';
+import { feedApi } from '@club/core/contract/feed';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useClub } from '@/account';
+import { useQueue } from '@/offline';
 import { Button, Card, Chips, column, IconButton, Row, SPACE, Stack, useWide, WIDTH } from '@/ui';
 import { FeedList } from './FeedList';
 import { FILTERS } from './filters';
@@ -12,7 +14,7 @@ function SidePane(): ReactElement {
   const navigation = useNavigation();
   return (
     <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
-      <Card title="Share with the club">
+      <Card title="Share with the club" style={{ marginBottom: SPACE.m }}>
         <Button kind="solid" icon="create-outline" label="Compose" onPress={() => navigation.navigate('Compose')} />
         <Button
           icon="help-circle-outline"
@@ -30,11 +32,18 @@ export function FeedSection(): ReactElement {
   const filters = FILTERS.filter(({ rank }) => holdsRank(club, rank));
   const [chosen, setChosen] = useState(FILTERS[0]!.value);
   const filter = filters.find(({ value }) => value === chosen) ?? filters[0]!;
+  // Whoever has just written a post wants to see it, so the list starts again from the top of All.
+  const newestWrite = useQueue(feedApi.createPost).pending.at(-1)?.id ?? '';
+  const [followed, setFollowed] = useState(newestWrite);
+  if (newestWrite > followed) {
+    setFollowed(newestWrite);
+    setChosen('all');
+  }
   const compose = (): void => navigation.navigate('Compose', chosen === 'questions' ? { type: 'question' } : undefined);
   return (
     <View style={styles.panes}>
       <Stack grow gap="none">
-        <Row gap="s" style={column(true)}>
+        <Row gap="s" style={styles.filters}>
           <Stack grow>
             <Chips
               scroll
@@ -46,7 +55,11 @@ export function FeedSection(): ReactElement {
           </Stack>
           {!wide && <IconButton icon="create-outline" hue="blue" label="Compose" onPress={compose} />}
         </Row>
-        <FeedList key={filter.value} filter={filter} header={!wide && filter.value === 'all' && <PinnedPosts />} />
+        <FeedList
+          key={filter.value + followed}
+          filter={filter}
+          header={!wide && filter.value === 'all' && <PinnedPosts />}
+        />
       </Stack>
       {wide && <SidePane />}
     </View>
@@ -55,6 +68,7 @@ export function FeedSection(): ReactElement {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', width: '100%', maxWidth: WIDTH.content, alignSelf: 'center' },
+  filters: { ...column(true), paddingBottom: SPACE.s },
   side: { flexGrow: 0, width: '36%' },
-  sideContent: { gap: SPACE.m, paddingRight: SPACE.xl, paddingVertical: SPACE.xs },
+  sideContent: { paddingRight: SPACE.xl, paddingVertical: SPACE.xs },
 });

@@ -1,7 +1,7 @@
 import type { Post } from '@club/core/contract/feed';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Card, counted, dotted, IconTile, ListRow } from '@/ui';
+import { Card, counted, dotted, IconTile, ListRow, SPACE } from '@/ui';
 import { useItems } from '@/ui/PagedList';
 import { useFeed } from './filters';
 
@@ -12,7 +12,7 @@ export function PinnedPosts(): ReactElement | null {
   const posts = useItems(useFeed('pinned'));
   if (posts.length === 0) return null;
   return (
-    <Card>
+    <Card style={{ marginBottom: SPACE.m }}>
       {posts.map((post) => (
         <ListRow
           key={post.id}

@@ -1,5 +1,6 @@
 import { feedApi, type Post, type Reply } from '@club/core/contract/feed';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
 import { useReadAll } from '@/api';
 import { useQueue } from '@/offline';
 import { Badge, Card, HUES, Loaded, Row, Stack, Text } from '@/ui';
@@ -30,8 +31,15 @@ function ReplyCard({ reply, clubId }: { reply: Reply; clubId: string }): ReactEl
   );
 }
 
+interface RepliesProps {
+  post: Post;
+  empty: string;
+  /** A reply that the screen wants to scroll to. */
+  sought?: { id?: string; ref: Ref<View> };
+}
+
 /** A post's replies, oldest first, and below them the user's own that are still to be sent. */
-export function Replies({ post, empty }: { post: Post; empty: string }): ReactElement {
+export function Replies({ post, empty, sought }: RepliesProps): ReactElement {
   const query = useReadAll(feedApi.replies, { params: { id: post.id }, query: {} });
   const queue = useQueue(feedApi.createReply);
   const pending = notYetListed(queue.pending, post.id, query.data ?? []);
@@ -42,7 +50,11 @@ export function Replies({ post, empty }: { post: Post; empty: string }): ReactEl
           replies.length + pending.length === 0 ? (
             <Text tone="muted">{empty}</Text>
           ) : (
-            replies.map((reply) => <ReplyCard key={reply.id} reply={reply} clubId={post.clubId} />)
+            replies.map((reply) => (
+              <View key={reply.id} ref={reply.id === sought?.id ? sought.ref : undefined}>
+                <ReplyCard reply={reply} clubId={post.clubId} />
+              </View>
+            ))
           )
         }
       </Loaded>

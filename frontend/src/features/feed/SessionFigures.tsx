@@ -50,7 +50,7 @@ function Single({ session, open }: { session: SessionCard; open: () => void }): 
       <Row wrap gap="xl" style={{ rowGap: SPACE.s }}>
         {distanceM > 0 && <Metric label="Distance" {...distanceOf(distanceM, sport)} />}
         <Metric label="Time" value={formatStopwatch(durationSec)} />
-        {distanceM > 0 && <Metric label="Pace" {...paceIn(session)} />}
+        {distanceM > 0 && <Metric label={paceIn(session).unit === 'km/h' ? 'Speed' : 'Pace'} {...paceIn(session)} />}
       </Row>
     </>
   );
