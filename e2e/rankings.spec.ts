@@ -123,7 +123,7 @@ test('an admin takes a session out, and its owner reads why', async ({ server, o
 
 test('groups, past winners, filters, the export and staying out', async ({ server, open }) => {
   const page = await open((await trainedClub(server)).cat, WEEK, { viewport: WIDE });
-  await expect(button(page, /Juniors.*3 h in all · 2 of 2 active.*1 h 30 min/)).toBeVisible();
+  await expect(button(page, /Juniors 1 h 30 min 3 h in all · 2 of 2 active/)).toBeVisible();
   await expect(page.getByRole('img', { name: /^Your place, week by week.*1st, none, 3rd$/ })).toBeVisible();
   await button(page, /^Cat 24 Feb – 2 Mar 2025/).click();
   await expect(button(page, 'Podium: Cat, 1st')).toBeVisible();

@@ -18,10 +18,9 @@ const HEADINGS: Record<Metric, string> = {
 
 export async function exportTable(db: Db, scope: Scope): Promise<Download> {
   const { metric, period, range } = scope;
-  const cell = (value = 0): number => roundTo(asShown(metric, value) / (metric === 'distance' ? 1000 : 1), 2);
+  const cell = (value: number): number => roundTo(asShown(metric, value) / (metric === 'distance' ? 1000 : 1), 2);
   const rows = (await readTable(db, scope)).table.map((row) => {
-    const sports = sportsOf(row);
-    const split = TRAINING_SPORTS.map((sport) => cell(sports[sport]));
+    const split = sportsOf(metric, row).map((part) => cell(part.value));
     return [row.place, row.name, cell(row.value), row.sessions, row.byHand ? 'yes' : 'no', ...split];
   });
   const sportNames = TRAINING_SPORTS.map((sport) => SPORT_NAMES[sport]);

@@ -1,7 +1,8 @@
-import type { Day, DayRange } from '@club/core/calendar/days';
+import type { DayRange } from '@club/core/calendar/days';
 import type { Metric } from '@club/core/club/rankings';
 import type { CountedSession, RankingChoice } from '@club/core/contract/rankings';
-import type { TrainingSport } from '@club/core/training/sports';
+import { roundTo } from '@club/core/text/numbers';
+import { TRAINING_SPORTS, type TrainingSport } from '@club/core/training/sports';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../infra/database/database';
 
@@ -25,10 +26,12 @@ function amountOf({ metric, sport }: Counting): RawBuilder<number> {
 }
 
 /** Amounts are summed as stored and only then turned into the API's unit, so that no error builds up. */
-function valueOf({ metric }: Counting, amount: string): RawBuilder<number> {
-  if (metric === 'load') return sql.raw(`round(${amount} * 100) / 100`);
-  return sql.raw(`${amount}::float8 / ${metric === 'hours' ? 3600 : 1}`);
-}
+const valueOf = (metric: Metric, amount: number | null): number =>
+  metric === 'hours' ? (amount ?? 0) / 3600 : roundTo(amount ?? 0, 2);
+
+/** One sum for each condition, as a JSON array. */
+const sumsWhere = (conditions: RawBuilder<unknown>[]): RawBuilder<unknown> =>
+  sql`json_build_array(${sql.join(conditions.map((condition) => sql`sum(amount) filter (where ${condition})`))})`;
 
 function sharesIn({ clubId, sport, recordedOnly }: Counting, { from, to }: DayRange): RawBuilder<unknown> {
   return sql`session_shares
@@ -51,35 +54,33 @@ export interface Tally {
   value: number;
   sessions: number;
   byHand: boolean;
-  /** Left as JSON text, since only the rows of one page need it read. */
-  bySport: string;
+  /** Null for a sport without sessions. Read it with `sportsOf`. */
+  sportAmounts: (number | null)[];
 }
 
-export const sportsOf = (tally: Pick<Tally, 'bySport'>): Partial<Record<TrainingSport, number>> =>
-  JSON.parse(tally.bySport) as Partial<Record<TrainingSport, number>>;
+/** A tally's value in each of the sports, in their usual order. */
+export const sportsOf = (metric: Metric, { sportAmounts }: Tally): { sport: TrainingSport; value: number }[] =>
+  TRAINING_SPORTS.map((sport, index) => ({ sport, value: valueOf(metric, sportAmounts[index] ?? null) }));
 
 export async function tallies(db: Db, counting: Counting, range: DayRange): Promise<Tally[]> {
   const query = sql<Tally>`
-    select user_id, ${valueOf(counting, 'sum(amount)')} as value, sum(sessions)::int as sessions,
-      bool_or(by_hand) as by_hand, json_object_agg(sport, ${valueOf(counting, 'amount')})::text as by_sport
-    from (
-      select user_id, sport, sum(amount) as amount, count(*) as sessions, bool_or(by_hand and amount > 0) as by_hand
-      from ${counted(counting, range)} group by user_id, sport
-    ) sports group by user_id`;
-  return (await query.execute(db)).rows;
+    select user_id, sum(amount) as value, count(*) as sessions, bool_or(by_hand and amount > 0) as by_hand,
+      ${sumsWhere(TRAINING_SPORTS.map((sport) => sql`sport = ${sport}`))} as sport_amounts
+    from ${counted(counting, range)} group by user_id`;
+  return (await query.execute(db)).rows.map((row) => ({ ...row, value: valueOf(counting.metric, row.value) }));
 }
 
-/** Each athlete's value in each of several ranges, in one pass. The last range ends last, and none starts before the first. */
-export async function valuesIn(db: Db, counting: Counting, ranges: DayRange[]): Promise<Map<string, number[]>> {
-  const span = { from: ranges[0]!.from, to: ranges.at(-1)!.to };
-  const within = (from: Day, to: Day) => sql`coalesce(sum(amount) filter (where day between ${from} and ${to}), 0)`;
-  const query = sql<{ userId: string; values: number[] }>`
-    select user_id, array(select ${valueOf(counting, 'amount')} from unnest(amounts) amount) as values
-    from (
-      select user_id, array[${sql.join(ranges.map(({ from, to }) => within(from, to)))}] as amounts
-      from ${counted(counting, span)} group by user_id
-    ) athletes`;
-  return new Map((await query.execute(db)).rows.map((row) => [row.userId, row.values]));
+/** Reads several ranges, in the order of time, in one pass. Gives an athlete's value in the range at an index. */
+export async function valuesIn(
+  db: Db,
+  counting: Counting,
+  ranges: DayRange[],
+): Promise<(userId: string, index: number) => number> {
+  const query = sql<{ userId: string; amounts: (number | null)[] }>`
+    select user_id, ${sumsWhere(ranges.map(({ from, to }) => sql`day between ${from} and ${to}`))} as amounts
+    from ${counted(counting, { from: ranges[0]!.from, to: ranges.at(-1)!.to })} group by user_id`;
+  const amounts = new Map((await query.execute(db)).rows.map((row) => [row.userId, row.amounts]));
+  return (userId, index) => valueOf(counting.metric, amounts.get(userId)?.[index] ?? null);
 }
 
 /** One athlete's sessions in a range, newest first. Those that an admin took out are among them, at 0. */
@@ -91,11 +92,11 @@ export async function sessionsOf(
 ): Promise<Omit<CountedSession, 'shownValue'>[]> {
   const query = sql<Omit<CountedSession, 'shownValue'>>`
     select s.id, s.sport, s.title, s.date, shares.ranked_by_hand as by_hand, shares.ranked_assisted as assisted,
-      ${valueOf(counting, 'coalesce(counted.amount, 0)')} as value, x.reason as exclusion_reason
+      counted.amount as value, x.reason as exclusion_reason
     from (select * from ${sharesIn(counting, range)} and ranked_user_id = ${userId}) shares
     join sessions s on s.id = shares.session_id
     left join ${counted(counting, range)} on counted.session_id = s.id and counted.user_id = ${userId}
     left join ranking_exclusions x on x.club_id = shares.club_id and x.session_id = s.id
     order by s.date desc, s.start_at desc, s.id`;
-  return (await query.execute(db)).rows;
+  return (await query.execute(db)).rows.map((row) => ({ ...row, value: valueOf(counting.metric, row.value) }));
 }

@@ -2,6 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { fileForm } from '../../../test/client';
 import { boardOf, ownValue, train } from '../../../test/rankings';
 import { startTestServer } from '../../../test/server';
+import { fitFile } from '../../../test/workouts';
 
 const server = await startTestServer();
 server.clock.moveTo('2027-01-08T12:00:00Z');
@@ -82,6 +83,32 @@ test('lifts and e-bikes add no climb, and distance only within their sport', asy
   expect(await Promise.all(queries.map((query) => ownValue(club.admin, club, `metric=${query}`)))).toEqual([
     500, 500, 10_000, 30_000, 4, 3,
   ]);
+});
+
+test('a triathlon counts once, leg by leg and without transitions, however often it arrives', async () => {
+  const club = await server.newClub();
+  const legs = [
+    ['swim', '08:00', 1200],
+    ['transition', '08:20', 300],
+    ['bike', '08:25', 3600],
+    ['transition', '09:25', 300],
+    ['run', '09:30', 2400],
+  ];
+  const race = fitFile(
+    ...legs.map(([sport, time, durationSec]) => ({ sport, durationSec, start: `2027-01-04T${time}:00Z`, speedMps: 1 })),
+  );
+  const bikeComputer = fitFile({ start: '2027-01-04T08:25:00Z', speedMps: 1 });
+  for (const file of [race, race, bikeComputer])
+    await club.admin.post('/media', fileForm({ kind: 'workout', clubId: club.id }, 'race.fit', file));
+  await train(club.admin, club, '2027-01-04T09:30:00Z', { durationSec: 2400 });
+  const { me } = await boardOf(club.admin, club, 'recordedOnly=true');
+  expect(me).toMatchObject({
+    value: 2,
+    sessions: 3,
+    byHand: false,
+    bySport: [{ sport: 'swim' }, { sport: 'bike' }, { sport: 'run' }],
+  });
+  expect([await ownValue(club.admin, club), await ownValue(club.admin, club, 'metric=days')]).toEqual([2, 1]);
 });
 
 test('an exclusion holds through unsharing and sharing, and only its owner and admins see the reason', async () => {

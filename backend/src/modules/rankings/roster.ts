@@ -14,16 +14,19 @@ export interface Entrant {
   stays?: GroupStay[] | null;
 }
 
-const STAYS = sql<GroupStay[] | null>`(
-  select json_agg(json_build_object('groupId', group_id, 'joinedOn', joined_on, 'leftOn', left_on))
-  from group_members gm join groups g on g.id = gm.group_id where gm.user_id = m.user_id and g.club_id = m.club_id)`;
+const staysIn = (clubId: string) =>
+  sql<{ memberId: string; stays: GroupStay[] }>`(
+    select user_id as member_id,
+      json_agg(json_build_object('groupId', group_id, 'joinedOn', joined_on, 'leftOn', left_on)) as stays
+    from group_members join groups on groups.id = group_id where club_id = ${clubId} group by user_id
+  )`.as('grouped');
 
 /** The current members who don't stay out of the rankings, by name. */
 export function readRoster(db: Db, clubId: string, withGroups: boolean): Promise<Entrant[]> {
   return db
-    .selectFrom('currentMembers as m')
+    .selectFrom('currentMembers')
     .select(['userId', 'name', 'sex', 'birthYear'])
-    .$if(withGroups, (query) => query.select(STAYS.as('stays')))
+    .$if(withGroups, (query) => query.leftJoin(staysIn(clubId), 'memberId', 'userId').select('stays'))
     .where('clubId', '=', clubId)
     .where('userId', 'not in', db.selectFrom('rankingOptOuts').select('userId').where('clubId', '=', clubId))
     .orderBy(sql`lower(name)`)

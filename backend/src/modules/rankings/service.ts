@@ -10,7 +10,6 @@ import {
   type Period,
 } from '@club/core/club/rankings';
 import type { Board, Breakdown, GroupRow, PastPeriod, RankingRow } from '@club/core/contract/rankings';
-import { TRAINING_SPORTS } from '@club/core/training/sports';
 import type { Member } from '../../http/access';
 import { slicePage, type PageRequest } from '../../http/paging';
 import { found } from '../../http/refusal';
@@ -29,13 +28,12 @@ export async function readBoard(db: Db, viewerId: string, scope: Scope, paging: 
     readTable(db, scope),
     valuesIn(db, scope, [{ ...previous, to: comparableUntil(range, previous, today) }, previous]),
   ]);
-  const before = standingsIn(roster, scope, previous, (userId) => earlier.get(userId)?.[1]);
+  const before = standingsIn(roster, scope, previous, (userId) => earlier(userId, 1));
   const previousPlaces = new Map(leadersOf(metric, before, Infinity).map((row) => [row.userId, row.place]));
 
   function inFull(row: TableRow): RankingRow {
-    const sports = sportsOf(row);
-    const bySport = TRAINING_SPORTS.flatMap((sport) => (sports[sport] ? [{ sport, value: sports[sport] }] : []));
-    return { ...row, bySport, previousPlace: previousPlaces.get(row.userId) ?? null };
+    const bySport = sportsOf(metric, row).filter((part) => part.value > 0);
+    return { bySport, previousPlace: previousPlaces.get(row.userId) ?? null, ...row };
   }
 
   const { items, nextCursor } = slicePage(table, paging);
@@ -49,7 +47,7 @@ export async function readBoard(db: Db, viewerId: string, scope: Scope, paging: 
     members: table.length,
     activeMembers: table.filter((row) => row.sessions > 0).length,
     total: totalOf(table),
-    previousTotal: sumOf(before.map((row) => earlier.get(row.userId)?.[0] ?? 0)),
+    previousTotal: sumOf(before.map((row) => earlier(row.userId, 0))),
     me: own ? { ...inFull(own), rival: rivalOf(metric, table, own) } : null,
     stayingOut: !roster.some((entrant) => entrant.userId === viewerId),
   };
@@ -57,7 +55,7 @@ export async function readBoard(db: Db, viewerId: string, scope: Scope, paging: 
 
 export async function readGroupTable(db: Db, scope: Scope, by: GroupMeasure): Promise<GroupRow[]> {
   const [{ table }, groups] = await Promise.all([readTable(db, scope, true), listGroups(db, scope.clubId)]);
-  const athletes = table.map((row) => ({ ...row, groupIds: groupIdsIn(row.entrant, scope.range, scope.today) }));
+  const athletes = table.map((row) => ({ groupIds: groupIdsIn(row.entrant, scope.range, scope.today), ...row }));
   return groupTable(scope.metric, by, groups, athletes);
 }
 
@@ -65,12 +63,12 @@ const HISTORY_LENGTH: Record<Period, number> = { week: 12, month: 6, year: 3 };
 
 export async function readHistory(db: Db, viewerId: string, scope: Scope): Promise<PastPeriod[]> {
   const ranges = periodsUpTo(scope.period, scope.range, HISTORY_LENGTH[scope.period]);
-  const [roster, values] = await Promise.all([
+  const [roster, valueIn] = await Promise.all([
     readRoster(db, scope.clubId, scope.groupId !== undefined),
     valuesIn(db, scope, ranges),
   ]);
   return ranges.map((range, index) => {
-    const table = standingsIn(roster, scope, range, (userId) => values.get(userId)?.[index]);
+    const table = standingsIn(roster, scope, range, (userId) => valueIn(userId, index));
     const me = leadersOf(scope.metric, table, Infinity).find((row) => row.userId === viewerId) ?? null;
     return { ...range, total: totalOf(table), winners: leadersOf(scope.metric, table, 1), me };
   });

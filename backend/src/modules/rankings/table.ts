@@ -28,7 +28,7 @@ export interface TableRow extends Tally {
   place: number;
 }
 
-const NO_SESSIONS = { value: 0, sessions: 0, byHand: false, bySport: '{}' };
+const NO_SESSIONS = { value: 0, sessions: 0, byHand: false, sportAmounts: [] };
 
 /** The whole table, best first, and the roster that it was drawn from. */
 export async function readTable(
@@ -42,8 +42,8 @@ export async function readTable(
   ]);
   const byUser = new Map(found.map((tally) => [tally.userId, tally]));
   const rows = fieldOf(roster, scope, scope.range, scope.today).map((entrant) => {
-    const { value, sessions, byHand, bySport } = byUser.get(entrant.userId) ?? NO_SESSIONS;
-    return { userId: entrant.userId, name: entrant.name, entrant, value, sessions, byHand, bySport };
+    const { value, sessions, byHand, sportAmounts } = byUser.get(entrant.userId) ?? NO_SESSIONS;
+    return { userId: entrant.userId, name: entrant.name, entrant, value, sessions, byHand, sportAmounts };
   });
   return { table: byValue(scope.metric, rows), roster };
 }
@@ -53,11 +53,11 @@ export function standingsIn(
   roster: Entrant[],
   scope: Scope,
   range: DayRange,
-  valueOf: (userId: string) => number | undefined,
+  valueOf: (userId: string) => number,
 ): Pick<TableRow, 'userId' | 'name' | 'place' | 'value'>[] {
   const field = fieldOf(roster, scope, range, scope.today);
   return byValue(
     scope.metric,
-    field.map(({ userId, name }) => ({ userId, name, value: valueOf(userId) ?? 0 })),
+    field.map(({ userId, name }) => ({ userId, name, value: valueOf(userId) })),
   );
 }

@@ -2,7 +2,7 @@ import { ROLE_NAMES, ROLES, type Role } from '@club/core/club/roles';
 import { clubsApi, memberChanges, type MemberChanges, type Membership } from '@club/core/contract/clubs';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useGroups, useHoldsRank, useMe, useMembers } from '@/account';
+import { useClub, useGroups, useHoldsRank, useMe, useMembers } from '@/account';
 import { useWrite } from '@/api';
 import type { ScreenProps } from '@/navigation';
 import {
@@ -32,11 +32,11 @@ const ROLE_HINTS: Record<Role, string> = {
 
 function MemberEditor({ member }: { member: Membership }): ReactElement {
   const { clubId, userId, name, email, joinedAt, role, alsoCoaches, groupIds } = member;
-  const [goBack, isMe, groups] = [useGoBack(), useMe().id === userId, useGroups().data ?? []];
+  const [club, goBack, isMe, groups] = [useClub(), useGoBack(), useMe().id === userId, useGroups().data ?? []];
   const [update, remove] = [useWrite(clubsApi.updateMember), useWrite(clubsApi.removeMember)];
   const form = useSchemaForm(memberChanges, { role, alsoCoaches, groupIds });
   const chosenRole = useWatch({ control: form.control, name: 'role' }) ?? role;
-  const { needsSuccessor } = useSuccession();
+  const { needsSuccessor } = useSuccession(club);
   const [naming, setNaming] = useState(false);
   const params = { id: clubId, userId };
 
@@ -94,7 +94,12 @@ function MemberEditor({ member }: { member: Membership }): ReactElement {
         <Button kind="plain" hue="red" icon="person-remove-outline" label="Remove from club" onPress={askToRemove} />
       )}
       {naming && (
-        <SuccessorSheet action="Hand over" onNamed={() => save(form.getValues())} onClose={() => setNaming(false)} />
+        <SuccessorSheet
+          club={club}
+          action="Hand over"
+          onNamed={() => save(form.getValues())}
+          onClose={() => setNaming(false)}
+        />
       )}
     </EditorScreen>
   );

@@ -1,7 +1,6 @@
 import type { Membership } from '@club/core/contract/clubs';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { useGroups, useMembers } from '@/account';
 import { Chips, column, EmptyState, Loaded, Row, SPACE, Stack, usePullToRefresh, useWide } from '@/ui';
 import { ClubCard } from './ClubCard';
@@ -49,7 +48,7 @@ export function MembersSection(): ReactElement {
   return (
     <Row gap="xl" align="stretch" style={[column(), styles.fill]}>
       <View style={styles.list}>
-        <FlashList
+        <FlatList
           data={matching(chosen.members, typed)}
           keyExtractor={(member) => member.id}
           renderItem={({ item }) => (
@@ -63,7 +62,6 @@ export function MembersSection(): ReactElement {
               {() => <EmptyState icon="search-outline" title="Nobody matches" message="Try another name or group." />}
             </Loaded>
           }
-          maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           {...usePullToRefresh()}

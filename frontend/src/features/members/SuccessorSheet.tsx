@@ -1,36 +1,38 @@
 import { ROLE_NAMES } from '@club/core/club/roles';
+import type { MyClub } from '@club/core/contract/account';
 import { clubsApi, type Membership } from '@club/core/contract/clubs';
 import type { ReactElement } from 'react';
-import { useClub, useMe, useMembers } from '@/account';
-import { useWrite } from '@/api';
+import { useMe } from '@/account';
+import { useReadAll, useWrite } from '@/api';
 import { Avatar, confirm, PickSheet } from '@/ui';
 
-function useOtherMembers(): Membership[] | undefined {
+function useOtherMembers(club: MyClub): Membership[] | undefined {
   const me = useMe();
-  return useMembers().data?.filter((member) => member.userId !== me.id);
+  const members = useReadAll(clubsApi.members, { params: { id: club.id }, query: {} }).data;
+  return members?.filter((member) => member.userId !== me.id);
 }
 
 /** Whether the club would be left empty, or with members but no admin, if the user stepped away. */
-export function useSuccession(): { isLastMember: boolean; needsSuccessor: boolean } {
-  const [others, { role }] = [useOtherMembers(), useClub()];
+export function useSuccession(club: MyClub): { isLastMember: boolean; needsSuccessor: boolean } {
+  const others = useOtherMembers(club);
   return {
     isLastMember: others?.length === 0,
-    needsSuccessor: role === 'admin' && !!others?.length && others.every((member) => member.role !== 'admin'),
+    needsSuccessor: club.role === 'admin' && !!others?.length && others.every((member) => member.role !== 'admin'),
   };
 }
 
-/** The last admin names the next one, and `onNamed` then does what they came for. */
-export function SuccessorSheet({
-  action,
-  onNamed,
-  onClose,
-}: {
+interface SuccessorSheetProps {
+  club: MyClub;
+  /** The button that confirms. */
   action: string;
-  onNamed: () => Promise<unknown>;
+  /** Does what the admin came for, once the club has another. */
+  onNamed?: () => unknown;
   onClose: () => void;
-}): ReactElement {
-  const [club, update] = [useClub(), useWrite(clubsApi.updateMember, { refresh: false })];
-  const items = (useOtherMembers() ?? []).map((member) => ({
+}
+
+export function SuccessorSheet({ club, action, onNamed, onClose }: SuccessorSheetProps): ReactElement {
+  const update = useWrite(clubsApi.updateMember);
+  const items = (useOtherMembers(club) ?? []).map((member) => ({
     value: member,
     title: member.name,
     meta: ROLE_NAMES[member.role],
@@ -40,7 +42,7 @@ export function SuccessorSheet({
     const message = `You are the only admin of ${club.name}, and a club always keeps one.`;
     if (!(await confirm({ title: `Make ${successor} admin?`, message, action }))) return;
     await update({ params: { id: club.id, userId }, body: { role: 'admin', alsoCoaches: role === 'coach' } });
-    await onNamed();
+    await onNamed?.();
   }
   return <PickSheet title="Name the next admin" items={items} onPick={name} onClose={onClose} />;
 }

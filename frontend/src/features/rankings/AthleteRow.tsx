@@ -30,11 +30,13 @@ interface AthleteRowProps {
   onOpen: (userId: string) => void;
 }
 
-function PlaceChange({ gained }: { gained: number }): ReactElement {
-  const tone = gained > 0 ? 'green' : 'red';
+/** Null where there is nothing to compare. */
+function PlaceChange({ gained }: { gained: number | null }): ReactElement {
+  const tone = gained && gained > 0 ? 'green' : 'red';
   return (
     <Row gap="none" style={styles.change}>
-      {gained !== 0 && (
+      {gained === 0 && <Icon name="remove" tone="muted" size={14} />}
+      {!!gained && (
         <>
           <Icon name={gained > 0 ? 'caret-up' : 'caret-down'} tone={tone} size={12} />
           <Text variant="label" tone={tone}>
@@ -50,13 +52,13 @@ export function AthleteRow({ row, metric, most, own, onOpen }: AthleteRowProps):
   const { card, border } = useTheme();
   const { userId, name, place, value, bySport, byHand, previousPlace } = row;
   const earned = stepsOf(metric, value) > 0;
-  const gained = earned && previousPlace !== null ? previousPlace - place : 0;
+  const gained = earned && previousPlace !== null ? previousPlace - place : null;
   const spoken = [
     ordinal(place),
     name,
     formatValue(metric, value),
     ...bySport.map((part) => `${SPORT_NAMES[part.sport]} ${formatValue(metric, part.value)}`),
-    gained !== 0 && `${gained > 0 ? 'up' : 'down'} ${counted(Math.abs(gained), 'place')}`,
+    gained && `${gained > 0 ? 'up' : 'down'} ${counted(Math.abs(gained), 'place')}`,
     byHand && 'includes time entered by hand',
   ];
   return (
@@ -66,7 +68,7 @@ export function AthleteRow({ row, metric, most, own, onOpen }: AthleteRowProps):
       style={[styles.row, { backgroundColor: card, borderColor: own ? HUES.blue : border }]}
     >
       <PlaceMark place={place} earned={earned} />
-      <Stack grow gap="xs">
+      <Stack grow gap="none">
         <Row gap="s">
           <Row grow gap="xs">
             <Text variant="strong" tone={own ? 'blue' : 'text'} numberOfLines={1}>
@@ -97,7 +99,7 @@ const styles = StyleSheet.create({
     marginBottom: 6,
     paddingLeft: 10,
     paddingRight: SPACE.m,
-    paddingVertical: SPACE.s,
+    paddingVertical: 6,
     borderWidth: 1,
     borderRadius: RADIUS.tile,
   },

@@ -5,7 +5,7 @@ import { rankingsApi, type GroupRow } from '@club/core/contract/rankings';
 import { useState, type ReactElement } from 'react';
 import { useClub } from '@/account';
 import { useRead } from '@/api';
-import { Bar, Card, Chips, dotted, EmptyState, ListRow, Loaded, Text, type Option } from '@/ui';
+import { Bar, Card, Chips, dotted, EmptyState, Loaded, Row, Stack, Text, Touchable, type Option } from '@/ui';
 import type { Choosing } from './choice';
 import { PlaceMark } from './PlaceMark';
 import { formatValue } from './words';
@@ -46,22 +46,23 @@ export function GroupsCard({ choice, change }: Choosing): ReactElement {
               {items.map((group) => {
                 const { main, others } = figuresOf(group, metric, by);
                 return (
-                  <ListRow
-                    key={group.groupId}
-                    leading={<PlaceMark place={group.place} earned={group[by] > 0} />}
-                    title={group.name}
-                    trailing={
-                      <Text variant="strong" style={{ flexShrink: 0 }}>
-                        {main}
-                      </Text>
-                    }
-                    onPress={() => change({ groupId: group.groupId })}
-                  >
-                    <Bar
-                      parts={[{ share: group[by] / items[0]![by], hue: group.groupId === groupId ? 'violet' : 'blue' }]}
-                    />
-                    <Text variant="meta">{others}</Text>
-                  </ListRow>
+                  <Touchable key={group.groupId} onPress={() => change({ groupId: group.groupId })}>
+                    <Row>
+                      <PlaceMark place={group.place} earned={group[by] > 0} />
+                      <Stack grow gap="xs">
+                        <Row between gap="s">
+                          <Text variant="strong" tone={group.groupId === groupId ? 'blue' : 'text'}>
+                            {group.name}
+                          </Text>
+                          <Text variant="strong" style={{ fontWeight: '900', flexShrink: 0 }}>
+                            {main}
+                          </Text>
+                        </Row>
+                        <Bar parts={[{ share: group[by] / items[0]![by], hue: 'blue' }]} />
+                        <Text variant="meta">{others}</Text>
+                      </Stack>
+                    </Row>
+                  </Touchable>
                 );
               })}
             </>

@@ -24,7 +24,7 @@ export const SHADE = `${DARK.page}47`;
 
 export const MEDAL_HUES: Record<number, Hue | undefined> = { 1: 'amber', 2: 'slate', 3: 'orange' };
 const RINGS = [HUES.amber, DARK.muted, HUES.orange];
-const STEP_HEIGHTS = [66, 54, 46];
+const STEP_HEIGHTS = [60, 51, 44];
 
 function Step({
   row,

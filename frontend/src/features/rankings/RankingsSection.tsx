@@ -1,8 +1,7 @@
-import { rankingsApi, type RankingChoice } from '@club/core/contract/rankings';
+import { rankingsApi, type RankingChoice, type RankingRow } from '@club/core/contract/rankings';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { useClub, useMe, useToday } from '@/account';
 import { useReadPages } from '@/api';
 import {
@@ -18,6 +17,7 @@ import {
   useWide,
   type Option,
 } from '@/ui';
+import { readOn } from '@/ui/read-on';
 import { AthleteRow } from './AthleteRow';
 import { asParams, useChoice } from './choice';
 import { Controls } from './Controls';
@@ -49,7 +49,7 @@ export function RankingsSection(): ReactElement {
   const today = board?.today ?? ownToday;
   const showsTable = wide || part === 'athletes';
   const rows = (showsTable && query.data?.pages.flatMap((page) => page.items)) || [];
-  const list = useRef<FlashListRef<(typeof rows)[number]>>(null);
+  const list = useRef<FlatList<RankingRow>>(null);
 
   const onOpen = (userId: string): void => navigation.navigate('RankedSessions', { userId, ...asParams(choice) });
   function showTable(changes: Partial<RankingChoice>): void {
@@ -90,7 +90,7 @@ export function RankingsSection(): ReactElement {
   return (
     <Row gap="xl" align="stretch" style={[column(), styles.fill]}>
       <View style={styles.table}>
-        <FlashList
+        <FlatList
           ref={list}
           data={rows}
           keyExtractor={(row) => row.userId}
@@ -105,9 +105,7 @@ export function RankingsSection(): ReactElement {
           )}
           ListHeaderComponent={header}
           ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
-          onEndReached={() => showsTable && query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
-          // Rows change places, and the list must not follow one of them.
-          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={() => showsTable && readOn(query)}
           showsVerticalScrollIndicator={false}
           {...usePullToRefresh()}
         />

@@ -1,7 +1,8 @@
 import type { RankingRow } from '@club/core/contract/rankings';
 import { SPORT_NAMES, TRAINING_SPORTS } from '@club/core/training/sports';
 import type { ReactElement } from 'react';
-import { Explain, Icon, Row, SPORT_LOOK, Stack, Text } from '@/ui';
+import { ScrollView } from 'react-native';
+import { Explain, Icon, Row, SPACE, SPORT_LOOK, Text } from '@/ui';
 import { Legend } from '@/ui/charts';
 
 const RULES = [
@@ -14,16 +15,16 @@ export function TableKey({ rows }: { rows: RankingRow[] }): ReactElement {
   const present = new Set(rows.flatMap((row) => row.bySport.map((part) => part.sport)));
   const sports = TRAINING_SPORTS.filter((sport) => present.has(sport));
   return (
-    <Row gap="s" align="flex-start">
-      <Stack grow gap="none">
+    <Row gap="s">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ gap: SPACE.m }}>
         <Legend items={sports.map((sport) => ({ label: SPORT_NAMES[sport], hue: SPORT_LOOK[sport].hue }))} />
-      </Stack>
-      {rows.some((row) => row.byHand) && (
-        <Row gap="xs">
-          <Icon name="create-outline" tone="muted" size={14} />
-          <Text variant="meta">By hand</Text>
-        </Row>
-      )}
+        {rows.some((row) => row.byHand) && (
+          <Row gap="xs">
+            <Icon name="create-outline" tone="muted" size={14} />
+            <Text variant="meta">By hand</Text>
+          </Row>
+        )}
+      </ScrollView>
       <Explain title="What counts" text={RULES} />
     </Row>
   );
