@@ -34,7 +34,7 @@ const writeServiceWorker = () =>
       'index.html',
       '*.{webmanifest,ico,png}',
       '_expo/static/js/web/{index,__expo,__common}*.js',
-      '**/*.ttf',
+      '**/*.{ttf,css}',
     ],
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 10 * 1024 ** 2,

@@ -46,8 +46,8 @@ async function routesOpenTo(token) {
 }
 
 test('an upload key opens the upload and nothing else', async () => {
-  const { key } = await world.people.owner.post('/me/upload-key', { clubId: world.ids.clubs });
-  expect(await routesOpenTo(key)).toEqual(['POST /media']);
+  const { token } = await world.people.owner.post('/me/upload-key');
+  expect(await routesOpenTo(token)).toEqual(['POST /media']);
 });
 
 test('an account that waits for its deletion can only see itself, take its data, cancel or sign out', async () => {

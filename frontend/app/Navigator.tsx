@@ -12,6 +12,7 @@ import { useAccount } from '@/account';
 import { NoClubScreen } from '@/features/onboarding';
 import { LiveUpdates } from '@/features/realtime';
 import { ReminderSync } from '@/features/reminders';
+import { ReadAhead } from '@/features/sync';
 import { UploadWatcher } from '@/features/uploads';
 import { useTheme, type Palette } from '@/ui';
 import { ACCOUNT_SCREENS, CLUB_SCREENS } from './screens';
@@ -71,6 +72,7 @@ export function Navigator(): ReactElement {
       <LiveUpdates />
       <ReminderSync />
       {club && <UploadWatcher />}
+      {club && <ReadAhead />}
     </NavigationContainer>
   );
 }

@@ -97,7 +97,7 @@ export function Chips<T>({
   scroll,
 }: ChoiceProps<T> & { scroll?: boolean }): ReactElement {
   const chips = (
-    <Row wrap={!scroll} role="radiogroup" aria-label={label} style={styles.chips}>
+    <Row gap="none" wrap={!scroll} role="radiogroup" aria-label={label} style={styles.chips}>
       {options.map(({ value: own, ...option }) => (
         <Chip key={String(own)} {...option} role="radio" chosen={own === value} onPress={() => onChange(own)} />
       ))}
@@ -124,7 +124,7 @@ export function MultiChips<T>({
 }): ReactElement {
   const toggled = (own: T): T[] => (value.includes(own) ? value.filter((each) => each !== own) : [...value, own]);
   return (
-    <Row wrap role="group" aria-label={label} style={styles.chips}>
+    <Row gap="none" wrap role="group" aria-label={label} style={styles.chips}>
       {options.map(({ value: own, ...option }) => (
         <Chip key={String(own)} {...option} chosen={value.includes(own)} onPress={() => onChange(toggled(own))} />
       ))}
@@ -170,7 +170,7 @@ const styles = StyleSheet.create({
   segment: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH, minWidth: TOUCH, padding: 3 },
   thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.s, borderRadius: RADIUS.control - 3 },
   scroll: { flexGrow: 0, flexShrink: 0 },
-  chips: { columnGap: SPACE.s, rowGap: 0 },
+  chips: { columnGap: SPACE.s },
   chipTarget: { minHeight: TOUCH, maxWidth: 280, justifyContent: 'center' },
   chip: {
     minHeight: 36,

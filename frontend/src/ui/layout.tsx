@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { Text } from './Text';
 import { useTheme, useWide } from './theme';
 import { SPACE } from './tokens';
@@ -13,8 +13,11 @@ interface BoxProps extends ViewProps {
 
 const GROW: ViewStyle = { flex: 1, minWidth: 0 };
 
+/** In a style sheet, so that on the web too a caller's own gap can override them. */
+const GAPS = StyleSheet.create(Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])));
+
 export function Stack({ gap = 'm', grow, align, style, ...props }: BoxProps): ReactElement {
-  return <View {...props} style={[{ gap: gap === 'none' ? 0 : SPACE[gap], alignItems: align }, grow && GROW, style]} />;
+  return <View {...props} style={[gap !== 'none' && GAPS[gap], { alignItems: align }, grow && GROW, style]} />;
 }
 
 export function Row({

@@ -1,1 +1,2 @@
 export { TrainingTab } from './TrainingTab';
+export { useMonthEntries } from './entries';

@@ -1,1 +1,2 @@
 export { SyncLine } from './SyncLine';
+export { ReadAhead } from './ReadAhead';

@@ -98,7 +98,7 @@ export function Chart({
 
 export function Legend({ items }: { items: { label: string; hue: Hue }[] }): ReactElement {
   return (
-    <Row wrap style={styles.legend}>
+    <Row wrap gap="none" style={styles.legend}>
       {items.map(({ label, hue }, index) => (
         <Row key={index} gap="xs">
           <Dot hue={hue} size={9} />
@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
   label: { position: 'absolute', fontSize: 11 },
   y: { left: 0, width: MARGIN.left - 5, textAlign: 'right' },
   x: { bottom: 0, width: LABEL_PX },
-  legend: { rowGap: 2 },
+  legend: { columnGap: 12, rowGap: 2 },
 });
