@@ -4,14 +4,9 @@ import { instantIn } from './clock';
 export const instantOfMoment = (timeZone: string, moment: string): Date =>
   /(Z|[+-]\d\d:\d\d)$/.test(moment) ? new Date(moment) : instantIn(timeZone, moment);
 
-/** `Sat, 9 Jan 2027, 09:00`, for notices. */
-export const momentInWords = (timeZone: string, instant: Date | string): string =>
-  new Date(instant).toLocaleString('en-GB', {
-    timeZone,
-    weekday: 'short',
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-    hour: '2-digit',
-    minute: '2-digit',
-  });
+/** `9 Jan 2027, 09:00` or `9 Jan 2027, 09:00–10:30`, for notices. */
+export const momentInWords = (timeZone: string, start: string, end = start): string =>
+  new Intl.DateTimeFormat('en-GB', { timeZone, dateStyle: 'medium', timeStyle: 'short' }).formatRange(
+    new Date(start),
+    new Date(end),
+  );

@@ -19,7 +19,7 @@ export function People({
       <Text variant="caption">{`${caption} · ${people.length}`}</Text>
       <Row wrap gap="s">
         {people.map(({ userId, name }, index) => (
-          <Row key={userId} gap="s" style={{ width: 150 }}>
+          <Row key={userId} gap="s" style={{ width: 142 }}>
             <Avatar name={name} size={30} />
             <Text numberOfLines={2}>{numbered ? `${index + 1}. ${name}` : name}</Text>
           </Row>

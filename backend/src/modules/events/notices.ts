@@ -10,7 +10,7 @@ const noticeOf = (event: EventRow, timeZone: string) =>
   ({
     clubId: event.clubId,
     kind: 'event',
-    body: [momentInWords(timeZone, event.startAt), event.place].filter(Boolean).join(', '),
+    body: [momentInWords(timeZone, event.startAt, event.endAt), event.place].filter(Boolean).join(', '),
     path: `/events/${event.id}`,
   }) as const;
 

@@ -27,7 +27,7 @@ export async function lockEvents(tx: Db, id: string, scope?: EventScope): Promis
 }
 
 /** How many current members have said yes to the event `e` and meet the condition on their answer `r`. */
-export const countOfYes = (condition: RawBuilder<unknown>): RawBuilder<number> => sql`(
+const countOfYes = (condition: RawBuilder<unknown>): RawBuilder<number> => sql`(
   select count(*) from rsvps r join current_members m on m.user_id = r.user_id and m.club_id = e.club_id
   where r.event_id = e.id and r.status = 'yes' and ${condition})`;
 

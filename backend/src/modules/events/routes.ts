@@ -13,12 +13,11 @@ const eventStaff = inClubOf('events', 'staff');
 export const eventsModule: Module = {
   routes: [
     route(eventsApi.create, inClub('staff'), ({ grant, body }, services) => addEvent(services, grant, body)),
-    route(eventsApi.list, inClub('member'), async ({ grant: { userId, clubId }, query }, services) => {
-      await fillFreedPlaces(services, clubId);
-      return listEvents(services.db, services.clock.now(), userId, { clubId }, query);
-    }),
+    route(eventsApi.list, inClub('member'), ({ grant: { userId, clubId }, query }, { db, clock }) =>
+      listEvents(db, clock.now(), userId, { clubId }, query),
+    ),
     route(eventsApi.get, eventViewer, async ({ grant, params }, services) => {
-      await fillFreedPlaces(services, grant.clubId);
+      await fillFreedPlaces(services, params.id);
       return readEvent(services.db, grant.userId, params.id);
     }),
     route(eventsApi.update, eventStaff, ({ grant, params, body }, services) =>
@@ -28,8 +27,8 @@ export const eventsModule: Module = {
     route(eventsApi.answer, eventViewer, ({ caller, params, body }, services) =>
       answer(services, caller.id, params.id, body.status),
     ),
-    route(eventsApi.rsvps, eventViewer, async ({ grant, params, query }, services) => {
-      await fillFreedPlaces(services, grant.clubId);
+    route(eventsApi.rsvps, eventViewer, async ({ params, query }, services) => {
+      await fillFreedPlaces(services, params.id);
       return slicePage(await listRsvps(services.db, params.id), query);
     }),
     route(eventsApi.ics, eventViewer, ({ caller, params, query }, services) =>
@@ -40,4 +39,8 @@ export const eventsModule: Module = {
     ),
   ],
   jobs: [waitlistJob],
+  setUp(app, { bus, jobs }) {
+    const stop = bus.subscribe(({ type }) => void (type === 'access.changed' && jobs.wake(waitlistJob)));
+    app.addHook('onClose', async () => stop());
+  },
 };

@@ -57,8 +57,7 @@ test('leaving or asking to be deleted frees a place, and coming back joins the b
   await users[0].delete(`/clubs/${club.id}/members/${users[0].id}`);
   expect(await standing()).toEqual({ going: [1, 2], waiting: [3, 4] });
   await users[1].delete('/me');
-  await server.runJob('waitlists');
-  expect(await noticesOf(users[3])).toEqual(['You have a place: Club swim']);
+  await expect.poll(() => noticesOf(users[3]), { timeout: 20_000 }).toEqual(['You have a place: Club swim']);
   await users[0].post('/clubs/join', { inviteCode: club.inviteCode });
   expect(await standing()).toEqual({ going: [2, 3], waiting: [4, 0] });
 });

@@ -5,7 +5,7 @@ import type { Db } from '../../infra/database/database';
 import type { Job } from '../../infra/jobs';
 import type { Services } from '../../services';
 import { tellOfFreedPlace } from './notices';
-import { countOfYes, listRsvps, lockEvents, type EventRow } from './queries';
+import { listRsvps, lockEvents, type EventRow } from './queries';
 
 const nextTurn = (eventId: string): RawBuilder<number> =>
   sql`(select coalesce(max(turn), 0) + 1 from rsvps where event_id = ${eventId})`;
@@ -54,18 +54,22 @@ export function answer({ db, clock }: Services, userId: string, eventId: string,
   });
 }
 
-/** Fills the places freed by people who left a club or asked to be deleted, in one club or in all. */
-export async function fillFreedPlaces({ db, clock }: Services, clubId?: string): Promise<void> {
+/** Fills the places freed by people who left a club or asked to be deleted, at one event or at all. */
+export async function fillFreedPlaces({ db, clock }: Services, eventId?: string): Promise<void> {
   const due = await db
     .selectFrom('events as e')
+    .innerJoin('rsvps as r', 'r.eventId', 'e.id')
+    .innerJoin('currentMembers as m', (join) =>
+      join.onRef('m.clubId', '=', 'e.clubId').onRef('m.userId', '=', 'r.userId'),
+    )
     .select('e.id')
-    .$if(clubId !== undefined, (query) => query.where('e.clubId', '=', clubId!))
+    .$if(eventId !== undefined, (query) => query.where('e.id', '=', eventId!))
     .where('e.endAt', '>', clock.now().toISOString())
     .where('e.cancelled', '=', false)
-    .where(
-      sql<boolean>`case when exists (select from rsvps where event_id = e.id and waitlisted)
-        then ${countOfYes(sql`r.waitlisted`)} > 0
-          and (e.capacity is null or ${countOfYes(sql`not r.waitlisted`)} < e.capacity) end`,
+    .where('r.status', '=', 'yes')
+    .groupBy('e.id')
+    .having(
+      sql<boolean>`bool_or(r.waitlisted) and (count(*) filter (where not r.waitlisted) < e.capacity) is not false`,
     )
     .execute();
   for (const { id } of due) {
@@ -73,5 +77,5 @@ export async function fillFreedPlaces({ db, clock }: Services, clubId?: string):
   }
 }
 
-/** Reads fill freed places first, so they are never behind. The job is for when nobody is looking. */
-export const waitlistJob: Job = { name: 'waitlists', everySec: 60, run: (services) => fillFreedPlaces(services) };
+/** Woken whenever someone's clubs change. The interval covers a change made just before a restart. */
+export const waitlistJob: Job = { name: 'waitlists', everySec: 300, run: (services) => fillFreedPlaces(services) };

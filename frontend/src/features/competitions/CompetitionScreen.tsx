@@ -71,7 +71,6 @@ function Race({ race }: { race: Competition }): ReactElement {
       first={
         <>
           <About race={race} />
-          {toCome && entry && <MyEntry race={race} entry={entry} />}
           {toCome && (
             <Note text="This is the club’s start list. It does not enter you with the organiser or pay the fee." />
           )}
@@ -79,6 +78,7 @@ function Race({ race }: { race: Competition }): ReactElement {
       }
       second={
         <>
+          {toCome && entry && <MyEntry race={race} entry={entry} />}
           {phase === 'started' && <ResultsTable race={race} />}
           {phase !== 'proposed' && (phase !== 'started' || race.entrantCount > 0) && <StartList race={race} />}
           <RaceActions race={race} />

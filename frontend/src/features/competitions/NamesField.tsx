@@ -34,7 +34,7 @@ export function NamesField<Values extends FieldValues>({
     <Field label={`${noun}s`} hint={hint} error={error}>
       <Row wrap gap="s">
         {value.map(({ key, name }, index) => (
-          <Row key={key} gap="none" style={{ flexGrow: 1, flexBasis: 150 }}>
+          <Row key={key} gap="none" style={{ flexGrow: 1, flexBasis: 150, maxWidth: 240 }}>
             <Input
               grow
               hideLabel

@@ -10,16 +10,16 @@ import { Countdown } from './Countdown';
 
 /** The next race of the athlete on screen, with its countdown. Nothing shows without one. */
 export function NextRaceCard(): ReactElement | null {
-  const [navigation, today] = [useNavigation(), useToday()];
+  const [navigation, today, athlete] = [useNavigation(), useToday(), useAthlete()];
   // A race further west can still be to come on a day that is over here.
   const query = { from: addDays(today, -1) };
-  const starts: Start[] = useReadAll(competitionsApi.starts, { params: { id: useAthlete().id }, query }).data ?? [];
+  const starts: Start[] = useReadAll(competitionsApi.starts, { params: { id: athlete.id }, query }).data ?? [];
   const next = starts[useClock((nowMs) => starts.findIndex((start) => Date.parse(start.date) > nowMs))];
   if (!next) return null;
   const target = next.targetSec !== null && `Target ${formatStopwatch(next.targetSec, 2)}`;
   return (
     <Card onPress={() => navigation.navigate('Competition', { id: next.competitionId })}>
-      <Text variant="caption">{next.goal ? 'Next race · Goal race' : 'Next race'}</Text>
+      <Text variant="caption">{dotted(!athlete.isMe && athlete.name, 'Next race', next.goal && 'Goal race')}</Text>
       <ListRow
         leading={<SportTile sport={next.sport} />}
         title={next.name}

@@ -73,11 +73,12 @@ export function RaceList({ when, filter }: { when: 'upcoming' | 'past'; filter: 
         </PagedCards>
       }
       second={
-        <>
-          {when === 'upcoming' && <Text variant="meta">{START_LIST}</Text>}
-          {wide && <NextRaceCard />}
-          {wide && <Proposals />}
-        </>
+        wide && (
+          <>
+            <NextRaceCard />
+            <Proposals />
+          </>
+        )
       }
     />
   );
@@ -87,6 +88,7 @@ export function RaceList({ when, filter }: { when: 'upcoming' | 'past'; filter: 
 export function UpcomingRaces({ filter }: { filter: RaceFilter }): ReactElement {
   return (
     <>
+      <Text variant="meta">{START_LIST}</Text>
       {!useWide() && <Proposals />}
       <RaceList when="upcoming" filter={filter} />
     </>

@@ -20,7 +20,7 @@ const STATUSES = OUTCOMES.map((value) => ({ value, label: OUTCOME_NAMES[value] }
 /** The caption is for the eye. The input inside names its athlete too, for screen readers. */
 function Cell({ caption, width, children }: { caption: string; width: number; children: ReactNode }): ReactElement {
   return (
-    <Stack gap="xs" style={{ flexGrow: 1, flexBasis: width, maxWidth: width * 2 }}>
+    <Stack gap="xs" style={{ flexGrow: 1, flexBasis: width, maxWidth: width * 1.5 }}>
       <Text variant="label" tone="muted" numberOfLines={1} aria-hidden>
         {caption}
       </Text>
@@ -60,13 +60,13 @@ export function ResultsGridRow({
       {!wide && outcome}
       {status === 'finished' && (
         <Row wrap gap="s" align="flex-start">
-          <Cell caption="Time" width={100}>
+          <Cell caption="Time" width={92}>
             <StopwatchField {...input('Finish time')} name={`rows.${index}.finishSec`} placeholder="h:mm:ss" />
           </Cell>
-          <Cell caption="Place" width={60}>
+          <Cell caption="Place" width={56}>
             <NumberField {...input('Place')} {...count} name={`rows.${index}.place`} />
           </Cell>
-          <Cell caption="Field" width={60}>
+          <Cell caption="Field" width={56}>
             <NumberField
               {...input('Field size')}
               {...count}
@@ -74,7 +74,7 @@ export function ResultsGridRow({
               placeholder={fieldSize?.toString()}
             />
           </Cell>
-          <Cell caption="Category" width={60}>
+          <Cell caption="Category" width={56}>
             <NumberField {...input('Category place')} {...count} name={`rows.${index}.categoryPlace`} />
           </Cell>
         </Row>
