@@ -1,9 +1,9 @@
 import type { Page } from '@club/core/contract/fields';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { Button } from './Button';
+import { readOn } from './read-on';
 import { column, usePullToRefresh } from './Screen';
 import { Loaded, Spinner } from './states';
 import { SPACE } from './tokens';
@@ -17,15 +17,12 @@ export function useItems<Item>({ data, error }: PagedQuery<Item>): Item[] {
   return useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
 }
 
-interface PagedListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  'onScroll' | 'getItemType' | 'maintainVisibleContentPosition'
-> {
+interface PagedListProps<Item> extends Pick<FlatListProps<Item>, 'onScroll' | 'maintainVisibleContentPosition'> {
   query: PagedQuery<Item>;
   items: Item[];
   header?: ReactNode;
   empty: ReactNode;
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: Ref<FlatList<Item>>;
   children: (item: Item) => ReactElement;
 }
 
@@ -38,12 +35,9 @@ export function PagedList<Item extends { id: string }>({
   children,
   ...list
 }: PagedListProps<Item>): ReactElement {
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-  const readOn = (): Promise<unknown> => fetchNextPage({ cancelRefetch: false });
-  // A refresh that is under way answers in place of the next page, so that is asked for after it.
-  const reachEnd = (): void => void (hasNextPage && (isFetching ? readOn().then(readOn) : readOn()));
+  const { hasNextPage, isFetching, isError } = query;
   return (
-    <FlashList
+    <FlatList
       {...list}
       {...usePullToRefresh()}
       data={items}
@@ -53,10 +47,14 @@ export function PagedList<Item extends { id: string }>({
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
       ListFooterComponent={
         <View style={styles.row}>
-          {hasNextPage && (isError && !isFetching ? <Button label="Show older" onPress={readOn} /> : <Spinner />)}
+          {hasNextPage &&
+            (isError && !isFetching ? <Button label="Show older" onPress={() => readOn(query)} /> : <Spinner />)}
         </View>
       }
-      onEndReached={reachEnd}
+      onEndReached={() => readOn(query)}
+      windowSize={5}
+      initialNumToRender={6}
+      scrollEventThrottle={50}
       onEndReachedThreshold={1.5}
       keyboardShouldPersistTaps="handled"
     />

@@ -7,6 +7,7 @@ import { withdrawNotices } from '../inbox';
 import { requireRight, type Target } from './access';
 import { pathOf } from './notices';
 import { attachPhotos, discardPhotos } from './photos';
+import { lockThread, summariseThreads } from './thread-state';
 
 const rowOf = ({ post, replyId }: Target): ['posts' | 'replies', string] =>
   replyId ? ['replies', replyId] : ['posts', post.id];
@@ -41,7 +42,7 @@ export async function applyChange<T extends Post | Reply>(
   const [table, id] = rowOf(target);
 
   const before = await services.db.transaction().execute(async (tx) => {
-    await tx.selectFrom(table).select('id').where('id', '=', id).forNoKeyUpdate().execute();
+    await lockThread(tx, target.post.id);
     const old = await read(tx);
     const next = { text: text ?? old.text, photoKeys: photoKeys ?? old.photoKeys };
     const edited = next.text !== old.text || next.photoKeys.join() !== old.photoKeys.join();
@@ -58,6 +59,7 @@ export async function applyChange<T extends Post | Reply>(
       await withdrawNotices(tx, pathOf(target));
     }
     await finish(tx, old, edited);
+    await summariseThreads(tx, [target.post.id]);
     await announceChange(tx, target);
     return old;
   });
@@ -69,12 +71,14 @@ export async function applyChange<T extends Post | Reply>(
 export async function remove(services: Services, target: Target): Promise<void> {
   const [table, id] = rowOf(target);
   const photos = await services.db.transaction().execute(async (tx) => {
+    await lockThread(tx, target.post.id);
     const freed = await tx
       .deleteFrom('postPhotos')
       .where(target.replyId ? 'replyId' : 'postId', '=', id)
       .returning('photoKey')
       .execute();
     await tx.deleteFrom(table).where('id', '=', id).execute();
+    await summariseThreads(tx, [target.post.id]);
     await withdrawNotices(tx, pathOf(target));
     await announceChange(tx, target);
     return freed;

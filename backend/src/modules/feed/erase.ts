@@ -1,12 +1,17 @@
 import { sql } from 'kysely';
 import type { Db } from '../../infra/database/database';
+import { summariseThreads } from './thread-state';
 
 /**
  * Removes all that a user wrote. A post that others replied to stays as an empty shell, so that their replies do.
  * Call it before the user's sessions are deleted, which would take their threads along. Photos go with the media rows.
  */
 export async function eraseAuthorship(tx: Db, userId: string): Promise<void> {
-  await tx.deleteFrom('replies').where('authorId', '=', userId).execute();
+  const replies = await tx.deleteFrom('replies').where('authorId', '=', userId).returning('postId').execute();
+  await summariseThreads(
+    tx,
+    replies.map((reply) => reply.postId),
+  );
   await sql`
     delete from posts p where author_id = ${userId} and not exists (select from replies where post_id = p.id)
   `.execute(tx);

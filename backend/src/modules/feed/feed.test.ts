@@ -53,6 +53,24 @@ test('each filter lists its own, newest first', async () => {
   ]);
 });
 
+test('a question is unanswered again when its only answer is hidden, deleted or purged', async () => {
+  const { club, coach, write, reply, feed } = await setUp();
+  const question = await write('Why?', 'question');
+  const mate = await club.join();
+  const counts = async () => [(await feed('/unanswered')).length, (await feed('?filter=opinions')).length];
+  for (const undo of [
+    (path) => club.admin.patch(path, { hidden: true }),
+    (path) => mate.delete(path),
+    () => eraseAuthorship(db, mate.id),
+  ]) {
+    const path = `/replies/${(await reply(mate, question, 'Because')).id}`;
+    await coach.patch(path, { isExpertOpinion: true });
+    expect(await counts()).toEqual([0, 1]);
+    await undo(path);
+    expect(await counts()).toEqual([1, 0]);
+  }
+});
+
 test('pages neither skip nor repeat, with posts of the same instant and new ones in between', async () => {
   const { club, coach, write } = await setUp();
   const rows = Array.from({ length: 7 }, () => ({

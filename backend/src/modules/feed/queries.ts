@@ -10,22 +10,19 @@ import { sessionCards } from '../sessions';
 import { inFeed } from './access';
 import { moderates, nameOf, notHiddenFrom, writtenColumns } from './columns';
 
-const opinions = sql`replies r where r.post_id = p.id and r.is_expert_opinion and not r.hidden`;
-
 const FILTERS: Record<FeedFilter, RawBuilder<boolean>> = {
   all: sql`true`,
   posts: sql`p.type = 'post'`,
   questions: sql`p.type = 'question'`,
-  opinions: sql`exists (select from ${opinions})`,
+  opinions: sql`p.has_opinion`,
   pinned: sql`p.pinned and not p.hidden`,
-  unanswered: sql`p.type = 'question' and not p.hidden and not exists (
-    select from replies r where r.post_id = p.id and not r.hidden and r.author_id is distinct from p.author_id)`,
+  unanswered: sql`p.type = 'question' and not p.hidden and not p.answered`,
   reported: sql`exists (select from reports where post_id = p.id)`,
 };
 
 const firstOpinion = sql<Post['opinion']>`(
   select json_build_object('id', r.id, 'authorName', ${nameOf('r.authorId')}, 'text', r.text)
-  from ${opinions} order by r.created_at, r.id limit 1)`;
+  from replies r where r.post_id = p.id and r.is_expert_opinion and not r.hidden order by r.created_at, r.id limit 1)`;
 
 const announcement = sql<(NonNullable<Post['announcement']> & { clubName: string }) | null>`(
   select json_build_object('kind', a.kind, 'path', a.path, 'clubName', (select name from clubs where id = a.club_id),

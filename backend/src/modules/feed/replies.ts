@@ -8,6 +8,7 @@ import { applyChange } from './changes';
 import { excerpt, pathOf, tellOfOpinion, tellOfReply } from './notices';
 import { attachPhotos } from './photos';
 import { readReply } from './queries';
+import { lockThread, summariseThreads } from './thread-state';
 
 export function createReply(
   { db, clock }: Services,
@@ -17,13 +18,16 @@ export function createReply(
   const { member, post } = target;
   const now = clock.now();
   return db.transaction().execute(async (tx) => {
+    await lockThread(tx, post.id);
     const row = { ...written, postId: post.id, authorId: member.userId, createdAt: now };
     const { id, created } = await createOnce(tx, 'replies', 'authorId', row);
     if (created) await attachPhotos(tx, member.userId, { postId: post.id, replyId: id }, photoKeys);
     const reply = await readReply(tx, member, id);
     if (reply.postId !== post.id) throw idTaken();
-    if (created) await tellOfReply(tx, now, target, reply);
-    if (created && !post.hidden) await announce(tx, { type: 'reply.created', clubId: member.clubId, id });
+    if (!created) return reply;
+    await summariseThreads(tx, [post.id]);
+    await tellOfReply(tx, now, target, reply);
+    if (!post.hidden) await announce(tx, { type: 'reply.created', clubId: member.clubId, id });
     return reply;
   });
 }

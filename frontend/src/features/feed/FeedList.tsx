@@ -1,8 +1,7 @@
 import { feedApi, type Post } from '@club/core/contract/feed';
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import { useClub } from '@/account';
 import { useQueue } from '@/offline';
 import { Button, counted, EmptyState, SPACE } from '@/ui';
@@ -41,7 +40,7 @@ function NextStep({ filter }: { filter: Filter['value'] }): ReactElement | null 
 export function FeedList({ filter, header }: { filter: Filter; header?: ReactNode }): ReactElement {
   const query = useFeed(filter.value);
   const queue = useQueue(feedApi.createPost);
-  const list = useRef<FlashListRef<Post>>(null);
+  const list = useRef<FlatList<Post>>(null);
   const [reading, setReading] = useState(false);
   const fresh = useItems(query);
   const { items, held } = useHeldArrivals(fresh, reading);
@@ -73,8 +72,7 @@ export function FeedList({ filter, header }: { filter: Filter; header?: ReactNod
         ref={list}
         {...{ query, items, empty }}
         header={above}
-        getItemType={(post) => post.type}
-        maintainVisibleContentPosition={{ disabled: !reading }}
+        maintainVisibleContentPosition={reading ? { minIndexForVisible: 0 } : undefined}
         onScroll={({ nativeEvent }) => setReading(nativeEvent.contentOffset.y > READING_FROM_PX)}
       >
         {(post) => <PostCard post={post} />}

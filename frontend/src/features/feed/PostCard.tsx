@@ -54,7 +54,6 @@ interface PostCardProps {
   onDeleted?: () => void;
 }
 
-/** The list reuses cards for other posts, so each part with state of its own is keyed by the post. */
 export const PostCard = memo(function PostCard({ post, whole, onDeleted }: PostCardProps): ReactElement {
   const { id, text, session, announcement, opinion, replyCount, reports } = post;
   const navigation = useNavigation();
@@ -71,7 +70,7 @@ export const PostCard = memo(function PostCard({ post, whole, onDeleted }: PostC
   return (
     <Card style={styles.card}>
       <Byline {...post} leading={emblem}>
-        <MessageMenu key={id} message={post} clubId={post.clubId} onDeleted={onDeleted} />
+        <MessageMenu message={post} clubId={post.clubId} onDeleted={onDeleted} />
       </Byline>
       <Marks post={post} />
       {announcement ? (
@@ -83,12 +82,12 @@ export const PostCard = memo(function PostCard({ post, whole, onDeleted }: PostC
         <Text tone="muted">This post was removed with its author’s account.</Text>
       )}
       {session && <SessionFigures session={session} />}
-      <PhotoGrid key={`photos of ${id}`} photos={post.photoKeys} />
+      <PhotoGrid photos={post.photoKeys} />
       {opinion && !whole && <OpinionPreview opinion={opinion} onPress={open} />}
       {reports?.length ? <ReportsNote message={post} reports={reports} /> : null}
       {whole && <KudosGivers post={post} />}
       <Row wrap style={styles.foot}>
-        <KudosButton key={id} post={post} />
+        <KudosButton post={post} />
         {!whole && <Counter icon="chatbubble-outline" text={replies} onPress={open} />}
       </Row>
     </Card>

@@ -56,7 +56,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
           <Loaded query={query}>
             {(post) => (
               <>
-                <PostCard whole post={post} onDeleted={goBack} />
+                <PostCard key={id} whole post={post} onDeleted={goBack} />
                 <Section title="Replies">
                   <Replies
                     post={post}

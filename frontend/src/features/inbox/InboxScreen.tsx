@@ -37,12 +37,7 @@ export function InboxScreen(): ReactElement {
   );
   return (
     <DetailScreen narrow scroll={false} title="Inbox" action={action} footer={footer}>
-      <PagedList
-        query={query}
-        items={useItems(query)}
-        empty={empty}
-        maintainVisibleContentPosition={{ disabled: true }}
-      >
+      <PagedList query={query} items={useItems(query)} empty={empty}>
         {(notice) => <NoticeRow notice={notice} />}
       </PagedList>
     </DetailScreen>

@@ -64,7 +64,6 @@ export function SessionsScreen({ route }: ScreenProps<'Sessions'>): ReactElement
         query={query}
         items={useItems(query)}
         empty={empty}
-        maintainVisibleContentPosition={{ disabled: true }}
         header={
           <Stack style={{ paddingBottom: SPACE.s }}>
             <Chips scroll label="Sport" options={FILTERS} value={sport} onChange={setSport} />

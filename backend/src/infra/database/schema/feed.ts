@@ -12,6 +12,8 @@ export const feedSql = `
     session_id uuid references sessions on delete cascade,
     hidden boolean not null default false,
     pinned boolean not null default false,
+    answered boolean not null default false,
+    has_opinion boolean not null default false,
     created_at timestamptz(3) not null,
     edited_at timestamptz(3),
     unique (session_id, club_id)
@@ -19,6 +21,8 @@ export const feedSql = `
   create index on posts (club_id, created_at desc, id desc);
   create index on posts (club_id, type, created_at desc, id desc) where type <> 'sessionShare';
   create index on posts (club_id, created_at desc, id desc) where pinned;
+  create index on posts (club_id, created_at desc, id desc) where type = 'question' and not answered;
+  create index on posts (club_id, created_at desc, id desc) where has_opinion;
   create index on posts (author_id);
 
   create table replies (
@@ -32,7 +36,6 @@ export const feedSql = `
     edited_at timestamptz(3)
   );
   create index on replies (post_id, created_at, id);
-  create index on replies (post_id) where is_expert_opinion and not hidden;
   create index on replies (author_id);
 
   create table post_photos (
@@ -90,6 +93,9 @@ export interface FeedTables {
     sessionId: string | null;
     hidden: Generated<boolean>;
     pinned: Generated<boolean>;
+    /** These two follow from the replies: see `summariseThreads`. */
+    answered: Generated<boolean>;
+    hasOpinion: Generated<boolean>;
     createdAt: Instant;
     editedAt: Instant | null;
   };
