@@ -93,3 +93,12 @@ export function timerStops(events: Message[]): Stops {
   }
   return stops;
 }
+
+/** Stops that leave far less running time than the timer's own total are wrong, as when a start was not written. */
+export function stopsWithin(stops: Stops, startSec: number, endSec: number, timerSec = 0): Stops {
+  const leavesEnough = (some: Stops): boolean => {
+    const lengths = some.map(([fromSec, toSec]) => Math.max(0, Math.min(toSec, endSec) - Math.max(fromSec, startSec)));
+    return endSec - startSec - lengths.reduce((a, b) => a + b, 0) >= 0.9 * timerSec;
+  };
+  return [stops, stops.filter(([, toSec]) => toSec < Infinity)].find(leavesEnough) ?? [];
+}

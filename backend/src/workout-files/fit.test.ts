@@ -88,6 +88,15 @@ it('unpacks compressed speed and distance, and knows times counted from start-up
   expect(leg.notes.join()).toContain('no date');
 });
 
+it('trusts the records over a wrong start time and a stop that the timer’s total denies', async () => {
+  const ride = records({ durationSec: 600, powerW: 200 });
+  const misdated = fit.session({ sport: 'bike', startSec: 631_065_600, timerSec: 600 });
+  expect(await legsOf(activity(...ride, misdated))).toMatchObject([{ startMs: START * 1000, durationSec: 600 }]);
+  const stopped = [fit.timer(START + 10, 'stop'), fit.timer(START + 590, 'start')];
+  const session = fit.session({ sport: 'bike', startSec: START, timerSec: 600 });
+  expect(await legsOf(activity(...ride, ...stopped, session))).toMatchObject([{ normPowerW: 200 }]);
+});
+
 it('keeps a local offset only within 14 hours', async () => {
   const offsets = [600, -210, 3 * 1440].map(
     async (utcOffsetMin) => (await legsOf(fitFile({ durationSec: 60, utcOffsetMin })))[0].utcOffsetMin,

@@ -5,7 +5,7 @@ import { isOnBike, type Sport } from '@club/core/training/sports';
 const PATTERNS: [Sport, RegExp][] = [
   ['other', /motor|water ?ski|wheelchair|snowmobil/],
   ['transition', /transition/],
-  ['swim', /swim/],
+  ['swim', /swim(?! run)/],
   ['alpine', /alpine|snowboard|downhill ski|resort/],
   ['ski', /cross ?country ?ski|nordic ?ski|roller ?ski|skate ski|xc ?ski|back ?country ?ski|ski ?tour|^ski/],
   ['enduro', /enduro|(cycl|bik).*downhill|downhill bik/],

@@ -2,8 +2,9 @@ import type { Pool } from '@club/core/training/analysed-leg';
 import { within } from '@club/core/training/leg-totals';
 import type { RecordedLap, RecordedLeg } from '@club/core/training/recorded-leg';
 import { FileFault } from './fault';
+import { legSpans, lengthSecOf, startSecOf } from './fit-legs';
 import { decodeFit, numberOf, secondsOf, textOf, type Message, type Messages } from './fit-messages';
-import { columnsOf, expandSpeedAndDistance, powerFieldOf, strapBeats, timerStops } from './fit-records';
+import { columnsOf, expandSpeedAndDistance, powerFieldOf, stopsWithin, strapBeats, timerStops } from './fit-records';
 import { namedSport } from './named-sport';
 
 const NOT_WORKOUTS: Partial<Record<string, string>> = {
@@ -20,7 +21,6 @@ const NOT_WORKOUTS: Partial<Record<string, string>> = {
 const CUT_SHORT = 'This file is cut short or damaged. The session holds what was recorded up to that point.';
 /** FIT times below 2^28 seconds after the end of 1989 count from the device's start-up. */
 const FIRST_DATED_SEC = 631_065_600 + 2 ** 28;
-const SHORTEST_UNSAVED_SEC = 60;
 const MAX_LEGS = 200;
 
 function activityMessages(parts: Messages[]): (name: string) => Message[] {
@@ -32,53 +32,6 @@ function activityMessages(parts: Messages[]): (name: string) => Message[] {
     throw new FileFault('notWorkout', `it is ${what}, not a recorded workout`);
   }
   return (name) => (name === 'hr' ? parts : activities).flatMap((part) => part[name] ?? []);
-}
-
-/** A session's or lap's own `timestamp` cannot be trusted as its end: some watches write the file's start there. */
-const lengthSecOf = (summary: Message): number =>
-  Math.max(numberOf(summary.total_elapsed_time) ?? 0, numberOf(summary.total_timer_time) ?? 0);
-const startSecOf = (summary: Message): number =>
-  secondsOf(summary.start_time) || secondsOf(summary.timestamp) - lengthSecOf(summary);
-
-interface Span {
-  startSec: number;
-  endSec: number;
-  /** Names the sport, and for a saved session holds its totals. */
-  summary: Message;
-}
-
-const spansOf = (summaries: Message[]): Span[] =>
-  summaries
-    .map((summary) => ({ summary, startSec: startSecOf(summary), endSec: startSecOf(summary) + lengthSecOf(summary) }))
-    .filter((span) => Number.isFinite(span.startSec))
-    .sort((a, b) => a.startSec - b.startSec)
-    .filter((span, index, all) => span.startSec !== all[index - 1]?.startSec || span.endSec !== all[index - 1]?.endSec);
-
-/** The saved sessions, and then the legs that the device never got to save, as far as laps and records show them. */
-function legSpans(all: (name: string) => Message[], damaged: boolean): Span[] {
-  const saved = spansOf(all('session'));
-  const spans = saved.length > 1 ? saved.filter(({ summary }) => summary.sport !== 'multisport') : saved;
-  if (spans.length > 0 && !damaged) return spans;
-
-  const savedEndSec = spans.at(-1)?.endSec ?? -Infinity;
-  const unsaved: Span[] = [];
-  function extend({ startSec, endSec, summary: { sport, sub_sport } }: Span): void {
-    const last = unsaved.at(-1);
-    if (!last || (sport && last.summary.sport && sport !== last.summary.sport)) {
-      unsaved.push({ startSec, endSec, summary: { sport, sub_sport } });
-    } else Object.assign(last, { endSec, summary: last.summary.sport ? last.summary : { sport, sub_sport } });
-  }
-  for (const lap of spansOf(all('lap'))) if (lap.startSec >= savedEndSec - 1) extend(lap);
-  const knownEndSec = unsaved.at(-1)?.endSec ?? savedEndSec;
-  const later = Float64Array.from(all('record'), (record) => secondsOf(record.timestamp))
-    .filter((atSec) => atSec > knownEndSec)
-    .sort();
-  const [startSec = NaN, endSec = NaN] = [later[0], later.at(-1)];
-  const summary = all('sport').at(-1) ?? all('session')[0] ?? {};
-  if (endSec - startSec >= (spans.length + unsaved.length > 0 ? SHORTEST_UNSAVED_SEC : 1)) {
-    extend({ startSec, endSec, summary });
-  }
-  return [...spans, ...unsaved];
 }
 
 const lapOf = (lap: Message): RecordedLap => ({
@@ -133,14 +86,16 @@ export async function readFit(bytes: Buffer): Promise<RecordedLeg[]> {
     return {
       ...named,
       startSec,
-      undated: endSec < FIRST_DATED_SEC,
+      undated:
+        own.length > 0
+          ? !own.some((record) => secondsOf(record.timestamp) >= FIRST_DATED_SEC)
+          : endSec < FIRST_DATED_SEC,
       utcOffsetMin: utcOffsetMinOf(all('activity')[0]),
       records: columnsOf(own, powerFieldOf(own, all('field_description'))),
       strapHr: ownBeats.length
         ? { timeSec: ownBeats.map((beat) => beat.timeSec), hr: ownBeats.map((beat) => beat.bpm) }
         : undefined,
-      // A last stop that comes before the timer's total is reached only lacks its start.
-      stops: stops.filter(([stopSec, resumeSec]) => resumeSec < Infinity || stopSec >= startSec + (timerSec ?? 0) - 5),
+      stops: stopsWithin(stops, startSec, endSec, timerSec),
       totals: {
         timerSec,
         elapsedSec: numberOf(summary.total_elapsed_time),

@@ -75,6 +75,8 @@ export function travelByPosition(track: Track, topMps: number, isPause: IsPause)
   );
 }
 
+const LONGEST_SLIP_M = 200;
+
 /** The device's own count may run on from an earlier leg, slip back a little, or start again from zero. */
 export function travelByOdometer(track: Track, topMps: number): Travel | null {
   const { distanceM } = track;
@@ -83,7 +85,7 @@ export function travelByOdometer(track: Track, topMps: number): Travel | null {
   const travel = addUp(track, distanceM, topMps, (from, to) => {
     const reading = distanceM[to]!;
     if (Number.isNaN(highest)) highest = distanceM[from]!;
-    if (reading < highest / 2) highest = reading;
+    if (reading < Math.max(highest / 2, highest - LONGEST_SLIP_M)) highest = reading;
     const step = Math.max(0, reading - highest);
     highest += step;
     return step;
