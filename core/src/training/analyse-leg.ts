@@ -15,7 +15,7 @@ import { topSpeedMps } from './travel';
 const LONG_PAUSE_SEC = 600;
 const OUTLINE_POINTS = 200;
 const MAX_LAPS = 1000;
-const UNDATED = 'This file has no date, so it is on the day of upload. Edit the session to correct that.';
+export const UNDATED = 'This file has no date, so it is on the day of upload. Edit the session to correct that.';
 
 const rounded = (value: number | undefined): number | null => (value === undefined ? null : Math.round(value));
 

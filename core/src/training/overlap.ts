@@ -22,3 +22,28 @@ export function isSameSession(a: Timed, b: Timed): boolean {
   }
   return togetherSec > Math.min(activeSec(a), activeSec(b)) / 2;
 }
+
+export interface Source {
+  source: 'file' | 'manual';
+  durationSec: number;
+  elapsedSec: number;
+  avgPowerW: number | null;
+  avgHr: number | null;
+  hrTyped: boolean;
+}
+
+const richnessOf = ({ avgPowerW, avgHr, hrTyped }: Source): number =>
+  (avgPowerW === null ? 0 : 2) + (avgHr === null || hrTyped ? 0 : 1);
+
+const isFragmentOf = (part: Source, whole: Source): boolean => part.durationSec * 4 < whole.durationSec;
+
+/**
+ * Whether a file should supply the data of a session that is already there. Power beats heart rate, but ten minutes
+ * from a device that died must not cost the athlete the other three hours. Between equals, a clearly longer one wins.
+ */
+export function supersedes(file: Source, present: Source): boolean {
+  if (present.source === 'manual' || isFragmentOf(present, file)) return true;
+  if (isFragmentOf(file, present)) return false;
+  const lead = richnessOf(file) - richnessOf(present);
+  return lead === 0 ? file.elapsedSec > 1.1 * present.elapsedSec && file.durationSec > present.durationSec : lead > 0;
+}

@@ -1,4 +1,5 @@
 import type { SessionDetail } from '@club/core/contract/session-detail';
+import { UNDATED } from '@club/core/training/analyse-leg';
 import { CURVE_DURATIONS_SEC, unpackCurve } from '@club/core/training/curve-grid';
 import { thresholdsOn } from '@club/core/training/thresholds';
 import type { Services } from '../../services';
@@ -50,10 +51,14 @@ async function trainingDataOf(
     feedbackOn(db, session, viewerId),
   ]);
   const curve = recording?.watts ? unpackCurve(recording.watts) : [];
+  // A file without a date starts at its upload, until the athlete corrects that.
+  const remarks = (recording?.remarks ?? []).filter(
+    (remark) => remark !== UNDATED || session.startAt === session.createdAt,
+  );
   const future = Date.parse(session.startAt) > clock.now().getTime();
   return {
     notes: session.notes,
-    remarks: [...(recording?.remarks ?? []), ...(future ? [IN_THE_FUTURE] : [])],
+    remarks: [...remarks, ...(future ? [IN_THE_FUTURE] : [])],
     effort: session.effort,
     hrTyped: session.hrTyped,
     maxPowerW: recording?.maxPowerW ?? null,

@@ -28,9 +28,3 @@ export async function twinsOf(db: Db, userId: string, candidate: Timed): Promise
     isSameSession(candidate, { ...row, activeSpans: activeSpansOf(row.elapsedSec, row.activeSpans) }),
   );
 }
-
-type Source = Pick<SessionRecord, 'source' | 'avgPowerW' | 'avgHr' | 'hrTyped'>;
-
-/** Power beats heart rate, and any file beats a hand entry. */
-export const richnessOf = ({ source, avgPowerW, avgHr, hrTyped }: Source): number =>
-  (avgPowerW === null ? 0 : 4) + (avgHr === null || hrTyped ? 0 : 2) + (source === 'file' ? 1 : 0);

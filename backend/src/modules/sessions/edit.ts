@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { wallTimeAt } from '@club/core/calendar/days';
 import type { SessionChanges } from '@club/core/contract/session-detail';
+import { isSameKind } from '@club/core/training/sports';
 import { conflict, invalid } from '../../http/refusal';
 import type { Db } from '../../infra/database/database';
 import type { Services } from '../../services';
@@ -126,6 +127,9 @@ export async function editSession(services: Services, id: string, changes: Sessi
       ...typedFigures(before, changes, measured !== undefined),
     };
     if (leg) await replaceRecording(tx, id, leg);
+    // Without a file to read again, the records of the old sport must not pass for the new one's.
+    else if (!isSameKind(next.sport, before.sport))
+      await tx.deleteFrom('sessionRecords').where('sessionId', '=', id).execute();
     await saveLeg(tx, now, athlete, before, { ...next, title: followingTitle(before, next, changes.title) });
 
     const shiftMs = Date.parse(start.startAt) - Date.parse(before.startAt);

@@ -19,7 +19,7 @@ type Measured = Pick<
   | 'hasRoute'
 >;
 
-/** The columns of `sessions` that the file decides. A typed heart rate stays until a file brings a real one. */
+/** The columns of `sessions` that the file decides. An average heart rate stays until a file brings another. */
 export function measuredIn(leg: PackedLeg, before?: SessionRecord): Measured {
   const { durationSec, elapsedSec, distanceM, elevGainM, elevLossM, maxHr, avgPowerW, normPowerW } = leg;
   const heartRate =

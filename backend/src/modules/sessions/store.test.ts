@@ -44,6 +44,14 @@ describe('duplicates', () => {
     expect(await athlete.list(`/posts/${post.id}/replies`)).toHaveLength(1);
   });
 
+  test('a fragment never replaces the whole ride, and the whole ride replaces a file that was cut short', async () => {
+    const athlete = await newAthlete();
+    await athlete.upload(fitFile({ durationSec: 1500, hr: 120 }));
+    await athlete.upload(fitFile({ hr: 120 }));
+    await athlete.upload(fitFile({ durationSec: 600, powerW: 250 }));
+    expect(await athlete.sessions()).toMatchObject([{ durationSec: 3600, tss: 50 }]);
+  });
+
   test('two sources at once make one session', async () => {
     const athlete = await newAthlete();
     await Promise.all([

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { supersedes } from '@club/core/training/overlap';
 import { defaultTitle } from '@club/core/training/titles';
 import type { Db } from '../../infra/database/database';
 import type { PackedLeg } from '../../workout-files';
 import { linkSessionToPlan } from '../plans';
 import { takeAthlete, type LockedAthlete } from './athlete';
-import { richnessOf, twinsOf } from './duplicates';
+import { twinsOf } from './duplicates';
 import { measuredIn, releaseFiles, replaceRecording, saveRecording, spansOf } from './recording';
 import { followingTitle, rewriteSession, type SessionRecord } from './rows';
 import { announceChange, share } from './shares';
@@ -112,7 +113,7 @@ async function storeLeg(storing: Storing, leg: PackedLeg): Promise<Outcome[]> {
   const [twin] = twins;
   if (!twin) return [{ kind: 'new', session: await insertLeg(storing, leg, start) }];
   // One file that spans several sessions replaces none: the others would then count twice.
-  if (twins.length > 1 || richnessOf({ ...leg, source: 'file', hrTyped: false }) <= richnessOf(twin)) {
+  if (twins.length > 1 || !supersedes({ ...leg, source: 'file', hrTyped: false }, twin)) {
     return twins.map((session) => ({ kind: 'kept', session }));
   }
   return [{ kind: 'enriched', session: await enrich(storing, twin, leg, start) }];

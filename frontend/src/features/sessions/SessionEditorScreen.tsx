@@ -64,12 +64,17 @@ function EditSession({ session }: { session: SessionDetail }): ReactElement {
     clubIds: session.clubIds ?? [],
     routeHidden: session.routeHidden ?? false,
   });
+  async function save({ clubIds, routeHidden, ...values }: SessionChanges): Promise<void> {
+    // These two spread to the day's other legs, so they are sent only when the athlete changed them.
+    const sharing = {
+      ...(String(clubIds) !== String(session.clubIds) && { clubIds }),
+      ...(routeHidden !== session.routeHidden && { routeHidden }),
+    };
+    await update({ params: { id }, body: { ...withFittingFlags(values), ...sharing } });
+    goBack();
+  }
   return (
-    <EditorScreen
-      title="Edit session"
-      form={form}
-      onSave={(values) => update({ params: { id }, body: withFittingFlags(values) }).then(goBack)}
-    >
+    <EditorScreen title="Edit session" form={form} onSave={save}>
       <SessionFields form={form} session={session} />
     </EditorScreen>
   );

@@ -1,6 +1,7 @@
 import { paceMetres } from '@club/core/planning/targets';
 import { formatStopwatch } from '@club/core/text/stopwatch';
 import type { Sport } from '@club/core/training/sports';
+import { scaleLinear } from 'd3-scale';
 import { formatNumber, joined, paceOf, type Hue } from '@/ui';
 import { extentOf, type Axis } from '@/ui/charts';
 import { cadenceScale, cadenceUnit, readsSpeed, type Columns } from './figures';
@@ -49,8 +50,12 @@ function plain(
   { fromZero = false, decimals = 0, leastSpan = 0 } = {},
 ): Trace {
   const [low, high] = extentOf(ys);
+  const scale = scaleLinear()
+    .domain([fromZero ? 0 : low, Math.max(high, low + leastSpan)])
+    .nice(4);
   const axis: Axis = {
-    domain: [fromZero ? 0 : low, Math.max(high, low + leastSpan)],
+    domain: extentOf(scale.domain()),
+    ticks: scale.ticks(4),
     format: (value) => formatNumber(value),
   };
   const write = (value: number): string => `${formatNumber(value, decimals)} ${unit}`;
