@@ -100,7 +100,7 @@ test('the athlete confirms a guess, the coach gives feedback, and a club mate se
   const coachPage = await open(club.admin, `sessions/${id}`);
   await button(coachPage, 'Give feedback').click();
   await field(coachPage, 'Feedback').fill('Start slower');
-  await button(coachPage, 'Send').click();
+  await button(coachPage, 'Send feedback').click();
   await expect(button(coachPage, 'Delete feedback')).toBeVisible();
 
   const page = await open(athlete, `sessions/${id}`);

@@ -1,17 +1,18 @@
 import type { SessionCard } from '@club/core/contract/sessions';
-import { roundTo } from '@club/core/text/numbers';
 import { runsOf, type Position } from '@club/core/training/route';
 import type { Db } from '../../infra/database/database';
 import { summaryFor } from './rows';
 import { hiddenPartsOf, outlinesOf, type Outline } from './trimming';
 import { matesSeeRoute, viewsWithLegs, type View } from './views';
 
+/** Fifty points are enough for a card, and a page of the feed holds fifty cards. */
+const THUMBNAIL_STEP = 4;
+
 function thumbnailOf(view: View, outlines: Outline[]): Position[][] {
   const isHidden = hiddenPartsOf(view, outlines);
   const outline = outlines.find(({ id }) => id === view.session.id)?.outline ?? [];
-  return runsOf(
-    outline.map(([lat, lon]): Position | null => (isHidden(lat, lon) ? null : [roundTo(lat, 5), roundTo(lon, 5)])),
-  );
+  const few = outline.filter((_, index) => index % THUMBNAIL_STEP === 0);
+  return runsOf(few.map((position) => (isHidden(...position) ? null : position)));
 }
 
 /**

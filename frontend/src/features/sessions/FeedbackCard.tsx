@@ -28,7 +28,7 @@ function FeedbackSheet({ session, onClose }: { session: SessionDetail; onClose: 
   return (
     <FormSheet
       title="Give feedback"
-      saveLabel="Send"
+      saveLabel="Send feedback"
       form={form}
       onClose={onClose}
       onSave={({ text }) => give({ params: { id: session.id }, body: { id, text } })}
