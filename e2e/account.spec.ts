@@ -45,6 +45,7 @@ test('a sole admin names a successor, deletes the account, and keeps it after al
   await button(page, 'Delete account').click();
   await button(page, 'Choose a successor').click();
   await button(page, /Heir Sample/).click();
+  await button(page, 'Make admin').click();
   await expect(button(page, 'Choose a successor')).toHaveCount(0);
   await button(page, 'Delete my account').click();
   await button(page, 'Delete').click();

@@ -1,4 +1,5 @@
 import { addDays, daysBetween, isWithin, weekOf, type Day } from '@club/core/calendar/days';
+import type { Start } from '@club/core/contract/competitions';
 import type { SquadAthlete, SquadBoard } from '@club/core/contract/squad';
 import { attentionOf, byUrgency, isSilent, tallyWeek } from '@club/core/planning/attention';
 import { sql } from 'kysely';
@@ -9,7 +10,7 @@ import type { Services } from '../../services';
 import { formsToday } from '../analytics';
 import { requireGroups } from '../clubs';
 import { startsOf } from '../competitions';
-import { absencesOf, plansOf } from '../plans';
+import { absencesOf, plansOf, type AthletePlan } from '../plans';
 
 async function rosterOf(db: Db, clubId: string, groupId: string | undefined, now: Date) {
   const inGroup = sql<boolean>`m.user_id in (select user_id from group_members where group_id = ${groupId} and left_on is null)`;
@@ -54,21 +55,24 @@ export async function squadBoard({ db, clock }: Services, coach: Member, groupId
     startsOf(db, userIds, { from: around.from }, coach.userId),
   ]);
 
+  const records = new Map(userIds.map((id) => [id, { plans: [] as AthletePlan[], starts: [] as Start[] }]));
+  for (const plan of plans) records.get(plan.userId)!.plans.push(plan);
+  for (const start of starts) records.get(start.userId)!.starts.push(start);
+
   const athletes = roster.flatMap(({ id, name, role, today, sharesHealth }): SquadAthlete[] => {
-    const isOwn = ({ userId }: { userId: string }): boolean => userId === id;
-    const [lastDay, ownPlans] = [lastDays.get(id), plans.filter(isOwn)];
+    const [lastDay, own] = [lastDays.get(id), records.get(id)!];
     // Coaches and admins are on the board only if they train too.
-    if (role !== 'athlete' && !lastDay && ownPlans.length === 0) return [];
+    if (role !== 'athlete' && !lastDay && own.plans.length === 0) return [];
     const daysSinceSession = lastDay ? daysBetween(lastDay, today) : null;
     const form = forms.get(id)!;
-    const spells = absences.filter((spell) => isOwn(spell) && isWithin(today, spell));
+    const spells = absences.filter((spell) => spell.userId === id && isWithin(today, spell));
     const signs = {
       daysSinceSession,
       load: isSilent(daysSinceSession) ? null : { ...form, form: form.tsb },
       absence: (spells.find(({ kind }) => kind !== 'away') ?? spells[0])?.kind ?? null,
-      week: tallyWeek(ownPlans),
+      week: tallyWeek(own.plans),
     };
-    const nextRace = starts.find((start) => isOwn(start) && start.day >= today) ?? null;
+    const nextRace = own.starts.find(({ day }) => day >= today) ?? null;
     return [{ userId: id, name, sharesHealth, nextRace, ...signs, ...attentionOf(signs) }];
   });
   return { week, athletes: athletes.sort(byUrgency) };

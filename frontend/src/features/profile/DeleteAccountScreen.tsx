@@ -1,33 +1,19 @@
 import { accountApi, DELETION_GRACE_DAYS, type MyClub } from '@club/core/contract/account';
-import { clubsApi } from '@club/core/contract/clubs';
 import { useState, type ReactElement } from 'react';
 import { useMe, useSignOut } from '@/account';
-import { useReadAll, useWrite } from '@/api';
-import { Avatar, Button, Card, confirm, DetailScreen, Note, PickSheet, Text, toast } from '@/ui';
+import { useWrite } from '@/api';
+import { SuccessorSheet, useSuccession } from '@/features/members';
+import { Button, Card, confirm, DetailScreen, Note, Text, toast } from '@/ui';
 import { DownloadButton } from './DownloadButton';
 
 /** Shows only while the user is the one admin of a club that has other members. */
 function Successor({ club }: { club: MyClub }): ReactElement | null {
-  const [me, updateMember] = [useMe(), useWrite(clubsApi.updateMember)];
   const [picking, setPicking] = useState(false);
-  const members = useReadAll(clubsApi.members, { params: { id: club.id }, query: {} }).data ?? [];
-  const others = members.filter((member) => member.userId !== me.id);
-  if (others.length === 0 || others.some((member) => member.role === 'admin')) return null;
-
-  async function appoint({ userId, name, role }: (typeof others)[number]): Promise<void> {
-    await updateMember({ params: { id: club.id, userId }, body: { role: 'admin', alsoCoaches: role === 'coach' } });
-    toast(`${name} is now an admin of ${club.name}`);
-  }
-
-  const items = others.map((member) => ({
-    value: member,
-    title: member.name,
-    leading: <Avatar name={member.name} size={36} />,
-  }));
+  if (!useSuccession(club).needsSuccessor) return null;
   return (
     <Note hue="amber" text={`You are the only admin of ${club.name}. Name a successor first.`}>
       <Button hue="amber" label="Choose a successor" onPress={() => setPicking(true)} />
-      {picking && <PickSheet title="Make admin" items={items} onPick={appoint} onClose={() => setPicking(false)} />}
+      {picking && <SuccessorSheet club={club} action="Make admin" onClose={() => setPicking(false)} />}
     </Note>
   );
 }

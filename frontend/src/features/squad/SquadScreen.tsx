@@ -2,9 +2,8 @@ import { squadApi, type SquadAthlete, type SquadBoard } from '@club/core/contrac
 import { SILENT_AFTER_DAYS } from '@club/core/planning/attention';
 import { RAMP_LIMIT } from '@club/core/training/form';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useAccount, useClub, useGroups } from '@/account';
 import { ApiError, useRead } from '@/api';
 import {
@@ -80,7 +79,7 @@ export function SquadScreen(): ReactElement {
   const refused = query.error instanceof ApiError && query.error.status === 403;
   return (
     <DetailScreen title="Squad board" scroll={false}>
-      <FlashList
+      <FlatList
         data={refused ? [] : query.data?.athletes}
         keyExtractor={(athlete) => athlete.userId}
         renderItem={({ item }) => (
@@ -89,8 +88,7 @@ export function SquadScreen(): ReactElement {
           </View>
         )}
         ListHeaderComponent={header}
-        // Rows change places, and the list must not follow one of them.
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={7}
         {...usePullToRefresh()}
       />
     </DetailScreen>
