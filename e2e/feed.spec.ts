@@ -156,6 +156,7 @@ test('a comment below Session detail is on the session’s feed card', async ({ 
   await shown(page, title).click();
   await field(page, 'Write a comment').fill('Even splits!');
   await button(page, 'Send').click();
+  await expect(field(page, 'Write a comment')).toHaveValue('');
   await button(page, 'Back').click();
   await button(page, '1 reply').click();
   await page.reload();
