@@ -44,6 +44,7 @@ test('acceptance 1: sign in by link, complete the profile and create a club', as
   expect(me).toMatchObject({ weightKg: 63.5, clubs: [{ role: 'admin' }] });
   const { inviteCode } = await user.get(`/clubs/${me.clubs[0].id}`);
   expect(inviteCode).toHaveLength(8);
+  await button(page, 'Invite').click();
   await expect(shown(page, inviteCode)).toBeVisible();
 });
 

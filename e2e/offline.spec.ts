@@ -31,6 +31,13 @@ async function openDiary(server, open, options = {}) {
   return { user, page };
 }
 
+const storedKeys = (page) =>
+  page.evaluate(async () => {
+    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const db = await done(indexedDB.open('club-training'));
+    return JSON.stringify([await done(db.transaction('entries').objectStore('entries').getAllKeys()), localStorage]);
+  });
+
 const untilInstalled = (page) => page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 
 async function signIn(server, page, { email }) {
@@ -82,7 +89,7 @@ test('with the server down, a reload shows the calendar and a session that was n
     const { sessions } = await user.post('/media', fileForm({ kind: 'workout', clubId: club.id }, 'ride.fit', ride));
     const page = await openApp(browser, server.url, user, 'starts', INSTALLED);
     await untilInstalled(page);
-    await page.waitForLoadState('networkidle');
+    await expect.poll(() => storedKeys(page)).toContain('/sessions/:id/laps');
     await server.stop();
 
     await page.goto(`${server.url}/app/training`);
@@ -166,12 +173,7 @@ test('signing out warns of what waits, and then wipes the device', async ({ serv
   await expect(page.getByRole('dialog')).toContainText('1 item has not reached the server');
   await button(page, 'Sign out anyway').click();
   await expect(field(page, 'E-mail address')).toBeVisible();
-  const stored = await page.evaluate(async () => {
-    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const db = await done(indexedDB.open('club-training'));
-    return JSON.stringify([await done(db.transaction('entries').objectStore('entries').getAllKeys()), localStorage]);
-  });
-  expect(stored).not.toContain(user.id);
+  expect(await storedKeys(page)).not.toContain(user.id);
 });
 
 test('two tabs share one queue, and each write is sent once', async ({ server, open }) => {

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { packagePath } from '../src/paths';
+import { client } from './client';
 import { people } from './people';
 
 export async function until(what, probe, seconds = 90) {
@@ -65,4 +66,12 @@ export async function startProcess(environment = {}, program = packagePath('dist
   return { url, port: PORT, pid: child.pid, output: () => output, printed, mailTo, stop, ...people(url, mailTo) };
 }
 
-export const startDemoProcess = () => startProcess({}, packagePath('dist/server/demo.js'));
+/** The demo. `as(role)` signs in as one of its three members. */
+export async function startDemoProcess() {
+  const demo = await startProcess({}, packagePath('dist/server/demo.js'));
+  async function as(role) {
+    const { token, user } = await demo.anonymous.post('/auth/demo', { role });
+    return { ...client(demo.url, token), id: user.id };
+  }
+  return { ...demo, as };
+}

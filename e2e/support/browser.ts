@@ -47,3 +47,10 @@ export async function openApp(browser, url, user, path = '', options = {}) {
   await page.goto(`${url}/app/${path}`);
   return Object.assign(page, { errors });
 }
+
+/** Waits until a screen has its title and all of its data. */
+export async function untilSettled(page) {
+  await page.getByRole('heading').first().waitFor();
+  await page.waitForLoadState('networkidle');
+  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+}

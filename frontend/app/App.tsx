@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { restoreCredentials, useCredentials } from '@/account';
 import { SignIn, useSignInLink } from '@/features/sign-in';
-import { Overlays, restoreTheme, useTheme } from '@/ui';
+import { loadIconFonts, Overlays, restoreTheme, useTheme } from '@/ui';
 import { SignedIn } from './SignedIn';
 
 export function App(): ReactElement | null {
@@ -11,7 +11,11 @@ export function App(): ReactElement | null {
   const { credentials } = useCredentials();
   const link = useSignInLink();
   const { dark } = useTheme();
-  useEffect(() => void Promise.all([restoreTheme(), restoreCredentials()]).finally(() => setRestored(true)), []);
+  useEffect(
+    () =>
+      void Promise.allSettled([restoreTheme(), restoreCredentials(), loadIconFonts()]).then(() => setRestored(true)),
+    [],
+  );
   if (!restored) return null;
   return (
     <SafeAreaProvider>

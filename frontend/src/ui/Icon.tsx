@@ -25,6 +25,10 @@ export const SPORT_LOOK: Record<AnySport, { hue: Hue; glyph: keyof typeof Materi
   transition: { hue: 'slate', glyph: 'swap-horizontal' },
 };
 
+/** Loaded at the start, so that icons never pop in, and the first sport icon does not need a network. */
+export const loadIconFonts = (): Promise<unknown> =>
+  Promise.all([Ionicons.loadFont(), MaterialCommunityIcons.loadFont()]);
+
 export function Icon({ name, tone = 'text', size = 20 }: { name: IconName; tone?: Tone; size?: number }): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={colorOf(tone, useTheme())} />;
 }

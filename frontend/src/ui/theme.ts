@@ -1,4 +1,4 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, useWindowDimensions } from 'react-native';
 import { create } from 'zustand';
 import { deviceStore } from '@/platform/store';
 import { DARK, LIGHT, WIDTH, type Palette } from './tokens';
@@ -18,9 +18,13 @@ export function chooseTheme(choice: ThemeChoice): Promise<void> {
   return deviceStore.set(KEY, choice);
 }
 
+// One subscription for the whole app: the web's useColorScheme subscribes anew on each render, and can miss a change.
+const useSystemIsDark = create<boolean>(() => Appearance.getColorScheme() === 'dark');
+Appearance.addChangeListener(({ colorScheme }) => useSystemIsDark.setState(colorScheme === 'dark'));
+
 export function useTheme(): Palette {
-  const [choice, system] = [useThemeChoice(), useColorScheme()];
-  return (choice === 'system' ? system : choice) === 'dark' ? DARK : LIGHT;
+  const [choice, systemIsDark] = [useThemeChoice(), useSystemIsDark()];
+  return choice === 'dark' || (choice === 'system' && systemIsDark) ? DARK : LIGHT;
 }
 
 /** Whether there is room for two panes. */
