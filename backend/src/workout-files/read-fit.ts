@@ -78,7 +78,7 @@ export async function readFit(bytes: Buffer): Promise<RecordedLeg[]> {
     const untilSec = spans.length === 1 ? Infinity : Math.min(endSec + 1, spans[index + 1]?.startSec ?? Infinity);
     const isInside = (atSec: number): boolean => atSec >= fromSec && atSec < untilSec;
     const startingInside = (name: string): Message[] => all(name).filter((each) => isInside(startSecOf(each)));
-    const own = records.filter((record) => isInside(secondsOf(record.timestamp)));
+    const own = spans.length === 1 ? records : records.filter((record) => isInside(secondsOf(record.timestamp)));
     const ownBeats = beats.filter((beat) => beat.timeSec >= startSec && beat.timeSec <= endSec);
     const { sport = 'generic', sub_sport = '' } = summary.sport === undefined ? (all('sport')[0] ?? {}) : summary;
     const named = namedSport(`${String(sport)} ${String(sub_sport)}`, sport === 'generic' ? null : 'other');

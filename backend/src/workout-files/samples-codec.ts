@@ -45,7 +45,7 @@ export function packSamples(samples: Samples): Uint8Array {
   write(present.reduce((bits, name) => bits | (1 << SAMPLE_COLUMNS.indexOf(name)), 0));
   writeColumn(samples.t, 1);
   for (const name of present) writeColumn(samples[name]!, SCALES[name]);
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 4, [constants.BROTLI_PARAM_SIZE_HINT]: end };
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 2, [constants.BROTLI_PARAM_SIZE_HINT]: end };
   return brotliCompressSync(bytes.subarray(0, end), { params });
 }
 

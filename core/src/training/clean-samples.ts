@@ -37,7 +37,7 @@ function runningSeconds(timeSec: Float64Array, stepSec: number, stops: Span[]): 
     for (let second = fromSec; second <= toSec; second++) if (!isStopped(second, second)) seconds.push(second);
     if (seconds.length > MAX_LEG_DAYS * 86_400) throw new LegTooLong();
   }
-  return Float64Array.from(seconds);
+  return new Float64Array(seconds);
 }
 
 type Between = (from: number, to: number, share: number) => number;

@@ -23,11 +23,14 @@ const RANGES: Record<SampleColumn, [min: number, max: number]> = {
 const DAY_SEC = 86_400;
 const FEW_RECORDS = 10;
 
-/** The rows in time order, without those whose clock was wrong: a few that lie a day from the rest, or any a year away. */
-function trustedRows(timeSec: ArrayLike<number>, knownStartSec = NaN): number[] {
+function rowsInTimeOrder(timeSec: ArrayLike<number>): number[] {
   const rows: number[] = [];
   for (let row = 0; row < timeSec.length; row++) if (Number.isFinite(timeSec[row])) rows.push(row);
-  rows.sort((a, b) => timeSec[a]! - timeSec[b]!);
+  return rows.sort((a, b) => timeSec[a]! - timeSec[b]!);
+}
+
+/** The rows without those whose clock was wrong: a few that lie a day from the rest, or any a year away. */
+function trustedRows(timeSec: ArrayLike<number>, rows: number[], knownStartSec = NaN): number[] {
   const runs: number[][] = [];
   let lastSec = -Infinity;
   for (const row of rows) {
@@ -58,7 +61,8 @@ export interface MergedRecords {
 
 /** Sorts and merges the records, and drops what no sensor can have measured. A sensor that only says 0 is absent. */
 export function mergeRecords(records: Records, knownStartSec?: number): MergedRecords {
-  const rows = trustedRows(records.timeSec, knownStartSec);
+  const timed = rowsInTimeOrder(records.timeSec);
+  const rows = trustedRows(records.timeSec, timed, knownStartSec);
   const seconds: number[] = [];
   const targets = rows.map((row) => {
     const second = Math.round(records.timeSec[row]!);
@@ -84,9 +88,8 @@ export function mergeRecords(records: Records, knownStartSec?: number): MergedRe
   }
 
   const columns = Object.fromEntries(SAMPLE_COLUMNS.map((name) => [name, mergeColumn(name)]));
-  const track = { timeSec: Float64Array.from(seconds), ...columns } as Track;
+  const track = { timeSec: new Float64Array(seconds), ...columns } as Track;
   dropHalfPositions(track);
   if (!track.lon || !summarise(track.lat)) track.lat = track.lon = null;
-  const timed = Array.from(records.timeSec).filter(Number.isFinite).length;
-  return { track, powerSpikes, strayRecords: timed - rows.length };
+  return { track, powerSpikes, strayRecords: timed.length - rows.length };
 }

@@ -43,7 +43,8 @@ export const median = (values: Float64Array): number | undefined => values.sort(
 
 /** The first row of an ascending column that holds at least the value, or the column's length. */
 export function firstRowFrom(ascending: ArrayLike<number>, value: number): number {
-  let [low, high] = [0, ascending.length];
+  let low = 0;
+  let high = ascending.length;
   while (low < high) {
     const middle = (low + high) >> 1;
     if (ascending[middle]! < value) low = middle + 1;

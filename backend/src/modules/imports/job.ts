@@ -39,12 +39,13 @@ async function report(db: Db, row: FileRow): Promise<void> {
 async function settle(run: Run, { position, name, namedAsWorkout, content }: Reading): Promise<void> {
   const row = { importId: run.id, position, name };
   try {
-    const read = await content;
-    const file = { ...run, ...read, key: randomUUID(), fileName: name.slice(name.lastIndexOf('/') + 1) };
+    const { bytes, recordings } = await content;
+    const reading = Promise.resolve(recordings);
+    const file = { ...run, bytes, reading, key: randomUUID(), fileName: name.slice(name.lastIndexOf('/') + 1) };
     const { stored } = await keepWorkout(run.services, file, (tx, { sessions: [session], duplicates: [duplicate] }) =>
       report(tx, { ...row, outcome: session ? 'imported' : 'duplicate', sessionId: session?.id ?? duplicate }),
     );
-    if (stored) run.room -= read.bytes.length;
+    if (stored) run.room -= bytes.length;
   } catch (error) {
     if (!(error instanceof FileFault || error instanceof Refusal)) throw error;
     const kind = error instanceof FileFault && error.kind;

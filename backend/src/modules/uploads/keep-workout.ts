@@ -14,7 +14,8 @@ export interface WorkoutFile {
   userId: string;
   fileName: string;
   bytes: Buffer;
-  recordings: PackedLeg[][];
+  /** Still being read, so that the file is written to disk meanwhile. */
+  reading: Promise<PackedLeg[][]>;
   clubId: string | null;
   share: boolean;
   plannedSessionId?: string;
@@ -42,7 +43,7 @@ export const sessionsOfFile = (db: Db, key: string): Promise<(SessionSummary & {
     .execute();
 
 /** The same bytes are duplicates leg by leg, however their sessions were edited since. A deleted one comes back. */
-async function store(tx: Db, now: Date, file: WorkoutFile, hash: string): Promise<Kept> {
+async function store(tx: Db, now: Date, file: WorkoutFile, hash: string, read: PackedLeg[][]): Promise<Kept> {
   const { userId, fileName, bytes } = file;
   await lockAthlete(tx, userId);
   const earlier = await tx
@@ -66,7 +67,7 @@ async function store(tx: Db, now: Date, file: WorkoutFile, hash: string): Promis
 
   const known = created ? [] : await sessionsOfFile(tx, fileKey);
   const isNew = (leg: PackedLeg): boolean => !known.some(({ legIndex }) => legIndex === leg.legIndex);
-  const recordings = file.recordings.filter((legs) => legs.some(isNew)).map((legs) => legs.filter(isNew));
+  const recordings = read.filter((legs) => legs.some(isNew)).map((legs) => legs.filter(isNew));
   const { sessions, duplicates, fileUsed } = await storeLegs(tx, now, { ...file, fileKey, recordings });
   for (const session of known) await linkSessionToPlan(tx, session, file.plannedSessionId);
 
@@ -84,17 +85,19 @@ export async function keepWorkout(
   alongside?: (tx: Db, kept: Kept) => Promise<void>,
 ): Promise<Kept> {
   const { db, files, clock } = services;
+  const writing = files.put(file.key, file.bytes);
   const hash = sha256(file.bytes);
-  await files.put(file.key, file.bytes);
   let kept: Kept | undefined;
   try {
+    const [recordings] = await Promise.all([file.reading, writing]);
     return (kept = await db.transaction().execute(async (tx) => {
-      const outcome = await store(tx, clock.now(), file, hash);
+      const outcome = await store(tx, clock.now(), file, hash, recordings);
       if (outcome.stored && file.bytes.length > file.room) throw noRoom(services);
       await alongside?.(tx, outcome);
       return outcome;
     }));
   } finally {
+    await writing.catch(() => {});
     // The key may be in use all the same: by this very request, sent twice at once.
     const named =
       kept?.stored || (await db.selectFrom('media').select('id').where('id', '=', file.key).executeTakeFirst());

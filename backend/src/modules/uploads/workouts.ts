@@ -15,24 +15,11 @@ export async function uploadWorkout(
   const { db } = services;
   const { id, clubId = null, sport, plannedSessionId } = upload.fields;
   const bytes = await buffer(upload.chunks(WORKOUT_LIMIT));
-  const { key, stored } = await claimKey(db, userId, id);
+  const [{ key, stored }, room] = await Promise.all([claimKey(db, userId, id), roomLeft(services, userId)]);
   if (stored) return { key, sessions: await sessionsOfFile(db, key), duplicates: [] };
 
   const plannedSport = plannedSessionId ? await sportOfPlan(db, userId, plannedSessionId) : null;
-  const [recordings, room] = await Promise.all([
-    readWorkoutFile(bytes, plannedSport ?? sport).catch((error: unknown) => Promise.reject(refusalOf(error))),
-    roomLeft(services, userId),
-  ]);
-  const { fileName } = upload;
-  return keepWorkout(services, {
-    key,
-    userId,
-    fileName,
-    bytes,
-    recordings,
-    clubId,
-    share: true,
-    plannedSessionId,
-    room,
-  });
+  const reading = readWorkoutFile(bytes, plannedSport ?? sport);
+  const file = { key, userId, fileName: upload.fileName, bytes, reading, clubId, share: true, plannedSessionId, room };
+  return keepWorkout(services, file).catch((error: unknown) => Promise.reject(refusalOf(error)));
 }

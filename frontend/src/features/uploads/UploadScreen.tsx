@@ -58,6 +58,7 @@ export function UploadScreen({ route }: ScreenProps<'Upload'>): ReactElement {
       {!plannedSessionId && (
         <Card title="If a file names no sport">
           <Chips
+            scroll
             label="Sport of a file that names none"
             options={SPORT_OPTIONS}
             value={sport}
