@@ -79,7 +79,7 @@ test('a session is added by hand, rated, made private and deleted', async ({ ser
 
   await button(page, 'Add heart rate or effort').click();
   await page.getByRole('radio', { name: '8', exact: true }).click();
-  await page.getByRole('checkbox', { name: club.name }).click();
+  await page.getByRole('switch', { name: `Share with ${club.name}` }).click();
   await button(page, 'Save').click();
   await expect(loadShown(page)).toHaveText('60');
   await expect(shown(page, 'Private', { exact: true })).toBeVisible();
@@ -109,7 +109,7 @@ test('the athlete confirms a guess, the coach gives feedback, and a club mate se
   await expect(shown(page, 'Sport guessed')).toBeHidden();
 
   const matePage = await open(mate, `sessions/${id}`);
-  await expect(shown(matePage, 'The start and the end are hidden.')).toBeVisible();
+  await expect(shown(matePage, 'The start and the end are hidden')).toBeVisible();
   await expect(chart(matePage, 'Pace')).toBeVisible();
   await expect(matePage.getByText(/Start slower|bpm/)).toHaveCount(0);
 });

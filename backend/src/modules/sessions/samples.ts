@@ -38,7 +38,8 @@ export async function visibleSamples(services: Services, view: View): Promise<Sa
 
 export async function visibleLaps(services: Services, view: View): Promise<Laps> {
   const row = await recordingOf(services, view).select(['samples', 'laps', 'pool']).executeTakeFirst();
-  if (!row || view.relation === 'owner') return row ?? { laps: [], pool: null };
+  if (!row) return { laps: [], pool: null };
+  if (view.relation === 'owner' || row.laps.length === 0) return row;
   const [fromSec, toSec] = (await seenBy(services, view, row.samples)).shown;
   const laps = row.laps.map((lap, index) => {
     const endSec = row.laps[index + 1]?.startSec ?? view.session.elapsedSec;

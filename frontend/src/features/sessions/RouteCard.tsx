@@ -138,7 +138,7 @@ export function RouteCard({
     marks: { stretch: { lines: selected, color: text, size: 5 }, points },
   };
   const caption = [
-    !whole && 'The start and the end are hidden.',
+    !whole && 'The start and the end are hidden, with their pace and altitude.',
     session.routeHidden && 'Club mates do not see this route.',
     failed && 'The map could not be loaded.',
   ].filter(Boolean);

@@ -4,7 +4,7 @@ import { handEntry, sessionsApi } from '@club/core/contract/sessions';
 import { isOnBike } from '@club/core/training/sports';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useClub, useMe, useWallTime } from '@/account';
+import { useClock, useClub, useMe, useWallTime } from '@/account';
 import { useRead, useWrite } from '@/api';
 import type { ScreenProps } from '@/navigation';
 import { newId } from '@/platform/device';
@@ -27,7 +27,8 @@ function NewSession({ date }: { date?: Day }): ReactElement {
     useWrite(sessionsApi.create),
     useWallTime(),
   ];
-  const [{ id, hourAgo }] = useState(() => ({ id: newId(), hourAgo: wallTimeOf(Date.now() - HOUR_MS) }));
+  const [id] = useState(newId);
+  const hourAgo = useClock((nowMs) => wallTimeOf(nowMs - HOUR_MS));
   const form = useSchemaForm(sessionForm, {
     sport: 'run',
     title: '',

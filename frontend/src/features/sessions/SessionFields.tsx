@@ -9,7 +9,8 @@ import { useMe } from '@/account';
 import {
   ChoiceField,
   formatDuration,
-  MultiChoiceField,
+  Field,
+  SwitchRow,
   NumberField,
   Row,
   sportOptions,
@@ -83,19 +84,43 @@ function Totals({ form }: { form: SessionForm }): ReactElement {
   );
 }
 
+function Sharing({ form, allLegs }: { form: SessionForm; allLegs: boolean }): ReactElement {
+  const clubIds = useWatch({ control: form.control, name: 'clubIds' }) ?? [];
+  const clubs = useMe().clubs.filter((club) => !club.awaitingApproval);
+  const set = (id: string, shared: boolean): void =>
+    form.setValue('clubIds', shared ? [...clubIds, id] : clubIds.filter((each) => each !== id), { shouldDirty: true });
+  const hint =
+    clubIds.length > 0
+      ? 'It is in the feed and the rankings. Switch all off to keep it private.'
+      : 'Private: only you and your coaches see it, and it is not ranked.';
+  return (
+    <Field label={allLegs ? 'Who sees all legs' : 'Who sees it'} hint={hint}>
+      {clubs.map(({ id, name }) => (
+        <SwitchRow
+          key={id}
+          label={`Share with ${name}`}
+          value={clubIds.includes(id)}
+          onChange={(shared) => set(id, shared)}
+        />
+      ))}
+    </Field>
+  );
+}
+
 /** `session` is absent for a new one. What a file measured cannot be typed over. */
 export function SessionFields({ form, session }: { form: SessionForm; session?: SessionDetail }): ReactElement {
-  const [sport = 'transition', clubIds] = useWatch({ control: form.control, name: ['sport', 'clubIds'] });
-  const clubs = useMe().clubs.filter((club) => !club.awaitingApproval);
-  const allLegs = session && session.legs.length > 1 ? ' This holds for all legs of the day.' : '';
-  const audience = clubIds?.length
-    ? 'In the feed and rankings of the chosen clubs.'
-    : 'Private: only you and your coaches see it, and it is not ranked.';
+  const sport = useWatch({ control: form.control, name: 'sport' }) ?? 'transition';
+  const multisport = session !== undefined && session.legs.length > 1;
   return (
     <>
       <ChoiceField form={form} name="sport" label="Sport" options={sportOptions(TRAINING_SPORTS)} />
       <TextField form={form} name="title" label="Title" placeholder="Optional" />
-      <WallTimeField form={form} name="startAt" label="Start" hint={allLegs && 'The other legs move with it.'} />
+      <WallTimeField
+        form={form}
+        name="startAt"
+        label="Start"
+        hint={multisport ? 'The other legs move with it.' : undefined}
+      />
       {session?.source !== 'file' && <Totals form={form} />}
       {!session?.zoneSec && (
         <NumberField
@@ -133,13 +158,7 @@ export function SessionFields({ form, session }: { form: SessionForm; session?: 
         )}
       </Stack>
       <TextField form={form} name="notes" label="Notes" hint="For you and your coaches." multiline />
-      <MultiChoiceField
-        form={form}
-        name="clubIds"
-        label="Shared with"
-        options={clubs.map(({ id, name }) => ({ value: id, label: name }))}
-        hint={audience + allLegs}
-      />
+      <Sharing form={form} allLegs={multisport} />
       {session?.hasRoute && (
         <SwitchField
           form={form}

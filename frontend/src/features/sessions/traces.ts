@@ -3,7 +3,7 @@ import { formatStopwatch } from '@club/core/text/stopwatch';
 import type { Sport } from '@club/core/training/sports';
 import { scaleLinear } from 'd3-scale';
 import { formatNumber, joined, paceOf, type Hue } from '@/ui';
-import { extentOf, type Axis } from '@/ui/charts';
+import { extentOf, nearestIndex, type Axis } from '@/ui/charts';
 import { cadenceScale, cadenceUnit, readsSpeed, type Columns } from './figures';
 
 /** One chart's line, in the unit that it is read in. */
@@ -40,7 +40,7 @@ export function paceAxis(paces: (number | null)[]): Axis {
   return { domain: [ticks.at(-1)!, ticks[0]!], ticks, format: formatStopwatch };
 }
 
-const STANDING_MPS = 0.25;
+const isMoving = (mps: number | null): mps is number => mps !== null && mps > 0.25;
 
 function plain(
   name: string,
@@ -69,7 +69,19 @@ function plain(
   };
 }
 
-function paceTrace(speeds: (number | null)[], sport: Sport): Trace {
+const EVEN_OUT_SEC = 10;
+
+/** At a runner's speed GPS jitters by more than the pace changes, so each point is the mean of those around it. */
+function evenedOut(speeds: (number | null)[], t: number[]): (number | null)[] {
+  return speeds.map((mps, row) => {
+    const near = speeds
+      .slice(nearestIndex(t, t[row]! - EVEN_OUT_SEC), nearestIndex(t, t[row]! + EVEN_OUT_SEC) + 1)
+      .filter(isMoving);
+    return isMoving(mps) ? near.reduce((sum, each) => sum + each, 0) / near.length : null;
+  });
+}
+
+function paceTrace(speeds: (number | null)[], t: number[], sport: Sport): Trace {
   if (readsSpeed(sport))
     return plain(
       'Speed',
@@ -78,17 +90,17 @@ function paceTrace(speeds: (number | null)[], sport: Sport): Trace {
       'km/h',
       { fromZero: true, decimals: 1 },
     );
-  const ys = speeds.map((mps) => (mps !== null && mps > STANDING_MPS ? paceMetres(sport) / mps : null));
+  const ys = evenedOut(speeds, t).map((mps) => mps && paceMetres(sport) / mps);
   const write = (pace: number): string => joined(paceOf(paceMetres(sport) / pace, sport));
   return { name: 'Pace', hue: 'sky', ys, axis: paceAxis(ys), write, range: `best ${write(extentOf(ys)[0])}` };
 }
 
 /** The charts that the columns allow. */
-export function tracesOf({ hr, powerW, speedMps, altM, cadence }: Columns, sport: Sport): Trace[] {
+export function tracesOf({ t, hr, powerW, speedMps, altM, cadence }: Columns, sport: Sport): Trace[] {
   return [
     hr && plain('Heart rate', 'red', hr, 'bpm', { leastSpan: 20 }),
     powerW && plain('Power', 'violet', powerW, 'W', { fromZero: true }),
-    speedMps?.some((mps) => mps !== null && mps > STANDING_MPS) && paceTrace(speedMps, sport),
+    speedMps?.some(isMoving) && paceTrace(speedMps, t, sport),
     altM && plain('Altitude', 'green', altM, 'm', { leastSpan: 40 }),
     cadence?.some(Boolean) &&
       plain(
