@@ -65,7 +65,7 @@ export function PeriodCard({ choice, change, today, board, onOpen }: PeriodCardP
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
-  stepper: { padding: SPACE.s },
+  stepper: { padding: SPACE.xs },
   arrow: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
-  total: { paddingHorizontal: SPACE.m, paddingVertical: 10, backgroundColor: SHADE },
+  total: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s, backgroundColor: SHADE },
 });

@@ -39,7 +39,7 @@ function Step({
   return (
     <Touchable aria-label={`Podium: ${name}, ${ordinal(place)}`} onPress={() => onOpen(userId)} style={styles.column}>
       <View style={[styles.ring, { backgroundColor: useTheme().card, borderColor: RINGS[place - 1] }]}>
-        <Avatar name={name} size={place === 1 ? 46 : 38} />
+        <Avatar name={name} size={place === 1 ? 42 : 34} />
       </View>
       <Text variant="label" tone="onSolid" centered numberOfLines={1} style={styles.name}>
         {name}
