@@ -85,15 +85,11 @@ const AVATAR_HUES: Hue[] = ['blue', 'violet', 'teal', 'orange', 'pink', 'sky', '
 
 export function Avatar({ name, size = TOUCH }: { name: string; size?: number }): ReactElement {
   const hue = AVATAR_HUES[[...name].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % AVATAR_HUES.length]!;
-  const initials = name
-    .split(/\s+/, 2)
-    .map((word) => [...word][0])
-    .join('')
-    .toUpperCase();
+  const [initial = ''] = name.toUpperCase();
   return (
     <Tile hue={hue} size={size} radius={RADIUS.round}>
-      <Text variant="strong" tone={hue} allowFontScaling={false} style={{ fontSize: size * 0.35 }}>
-        {initials}
+      <Text variant="strong" tone={hue} allowFontScaling={false} style={{ fontSize: size * 0.4 }}>
+        {initial}
       </Text>
     </Tile>
   );
