@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { z } from 'zod';
 import { ADMITTED } from '../test/access-table';
 import { fileForm } from '../test/client';
+import { exampleOf, shapeOf } from '../test/examples';
 import { startTestServer } from '../test/server';
 import { buildWorld } from '../test/world';
 import { MODULES } from './modules';
@@ -33,49 +33,17 @@ const BAD_CURSORS = [
   ['a\0', randomUUID()],
 ].map((position) => Buffer.from(JSON.stringify(position)).toString('base64url'));
 
-const shapeOf = (schema) => z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
-
-/** A value that the schema takes, so that the one bad field beside it gets as deep as it can. */
-function example(shape, name) {
-  const named = {
-    athleteId: world.people.owner.id,
-    userId: world.people.owner.id,
-    clubId: world.ids.clubs,
-    sessionId: world.ids.sessions,
-    distance: 'Sprint',
-    email: `${randomUUID()}@example.org`,
-    fromMonday: '2027-01-04',
-    toMonday: '2027-01-11',
-    durationMin: 30,
-  };
-  if (name in named) return named[name];
-  const { type, format, properties, required = [], minimum = 1, items, enum: options } = shape.anyOf?.[0] ?? shape;
-  if (type === 'object')
-    return Object.fromEntries(
-      Object.entries(properties ?? {})
-        .filter(([key]) => required.includes(key) || key in named)
-        .map(([key, part]) => [key, example(part, key)]),
-    );
-  const texts = { date: world.today, 'date-time': `${world.today}T09:00:00Z`, uuid: randomUUID() };
-  return (
-    options?.[0] ??
-    { array: items && [example(items, '')], boolean: false, integer: minimum, number: minimum }[type] ??
-    texts[format] ??
-    'text'
-  );
-}
-
 const withEachBad = (schema, valuesFor) =>
   Object.keys(shapeOf(schema).properties ?? {}).flatMap((name) =>
-    valuesFor(name).map((value) => ({ ...example(shapeOf(schema), ''), [name]: value })),
+    valuesFor(name).map((value) => ({ ...exampleOf(schema, world), [name]: value })),
   );
 
 function* requestsFor({ path, query, body, form }) {
   const url = (values) => `${world.pathOf(path)}?${new URLSearchParams(values)}`;
-  const goodUrl = url(query ? example(shapeOf(query), '') : {});
+  const goodUrl = url(query ? exampleOf(query, world) : {});
   for (const [name] of path.matchAll(/:\w+/g)) {
     for (const bad of ['x', '%00', '%E0%A4%A', randomUUID(), '2027-02-30'])
-      yield [world.pathOf(path.replace(name, bad)), body && example(shapeOf(body), '')];
+      yield [world.pathOf(path.replace(name, bad)), body && exampleOf(body, world)];
   }
   for (const values of query
     ? withEachBad(query, (name) => (name === 'cursor' ? [...BAD_CURSORS, 'x'] : [...BAD_TEXT, -1, 1e30]))

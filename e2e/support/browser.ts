@@ -52,5 +52,5 @@ export async function openApp(browser, url, user, path = '', options = {}) {
 export async function untilSettled(page) {
   await page.getByRole('heading').first().waitFor();
   await page.waitForLoadState('networkidle');
-  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+  await page.getByRole('progressbar', { name: 'Loading', exact: true }).first().waitFor({ state: 'hidden' });
 }

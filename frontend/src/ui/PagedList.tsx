@@ -48,7 +48,11 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={
         <View style={styles.row}>
           {hasNextPage &&
-            (isError && !isFetching ? <Button label="Show older" onPress={() => readOn(query)} /> : <Spinner />)}
+            (isError && !isFetching ? (
+              <Button label="Show older" onPress={() => readOn(query)} />
+            ) : (
+              <Spinner label="Fetching older ones" />
+            ))}
         </View>
       }
       onEndReached={() => readOn(query)}

@@ -6,8 +6,8 @@ import { Stack } from './layout';
 import { Text } from './Text';
 import { HUES, SPACE, type Hue } from './tokens';
 
-export function Spinner(): ReactElement {
-  return <ActivityIndicator aria-label="Loading" color={HUES.blue} style={{ padding: SPACE.xxl }} />;
+export function Spinner({ label = 'Loading' }: { label?: string }): ReactElement {
+  return <ActivityIndicator aria-label={label} color={HUES.blue} style={{ padding: SPACE.xxl }} />;
 }
 
 interface EmptyStateProps {
