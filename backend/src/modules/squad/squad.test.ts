@@ -81,6 +81,8 @@ test('the figures are those of the athlete’s own analytics', async () => {
 test('a group shows its members, in as many queries as one of any other size', async () => {
   const alone = await club.newGroup('Alone');
   await club.admin.patch(`/clubs/${club.id}/members/${keen.id}`, { groupIds: [alone.id] });
+  // The change of group wakes a job, whose queries must not be counted.
+  await server.services.jobs.stop();
   async function boardOf({ id }) {
     const query = vi.spyOn(pg.Client.prototype, 'query');
     const { athletes } = await club.admin.get(`${path}?groupId=${id}`);

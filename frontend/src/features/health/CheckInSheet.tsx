@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useMe } from '@/account';
 import { useQueue } from '@/offline';
-import { Button, ChoiceField, formatShortDay, FormSheet, NumberField, Row, SwitchField, useSchemaForm } from '@/ui';
+import { ChoiceField, formatShortDay, FormSheet, NumberField, Row, SwitchField, useSchemaForm } from '@/ui';
 import { INDICATORS, WELLBEING_SCALE } from './indicators';
 
-const WELLBEING = WELLBEING_SCALE.map((value) => ({ value, label: String(value) }));
+const WELLBEING = [...WELLBEING_SCALE, null].map((value) => ({ value, label: String(value ?? 'Skip') }));
 
 export function CheckInSheet({
   date,
@@ -20,7 +20,7 @@ export function CheckInSheet({
 }): ReactElement {
   const [queue, profileWeight] = [useQueue(healthApi.put), useMe().weightKg];
   const form = useSchemaForm(checkIn, { useAsProfileWeight: false, ...values });
-  const [weightKg, wellbeing] = useWatch({ control: form.control, name: ['weightKg', 'wellbeing'] });
+  const weightKg = useWatch({ control: form.control, name: 'weightKg' });
   const isNewWeight = Boolean(weightKg) && weightKg !== profileWeight;
 
   function save(typed: CheckIn): Promise<void> {
@@ -46,13 +46,6 @@ export function CheckInSheet({
         hint="1 is awful and 5 is great."
         options={WELLBEING}
       />
-      {wellbeing ? (
-        <Button
-          kind="plain"
-          label="Clear wellbeing"
-          onPress={() => form.setValue('wellbeing', null, { shouldDirty: true })}
-        />
-      ) : null}
       <Row align="flex-start">
         <NumberField grow form={form} name="sleepH" label="Sleep (h)" />
         <NumberField grow form={form} name="restingHr" label="Resting HR" keyboardType="number-pad" />
