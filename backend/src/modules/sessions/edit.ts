@@ -13,6 +13,13 @@ import { followingTitle, legsOf, readSession, rewriteSession, type SessionRecord
 import { announceChange, requireOwnClubs, setShares, sharedClubIds } from './shares';
 import { correctedStart, startOf, type Start } from './start';
 
+interface Editing {
+  tx: Db;
+  now: Date;
+  athlete: LockedAthlete;
+  changes: SessionChanges;
+}
+
 type Kind = Pick<SessionRecord, 'sport' | 'sportGuessed' | 'ebike' | 'liftServed'>;
 
 /** Naming the sport, even the same one, confirms a guess. */
@@ -68,12 +75,10 @@ function startAfter(athlete: LockedAthlete, before: SessionRecord, { startAt, da
 
 /** Scores and saves one leg, unless that would make it the same as another session. */
 async function saveLeg(
-  tx: Db,
-  now: Date,
-  athlete: LockedAthlete,
+  { tx, now, athlete }: Editing,
   before: SessionRecord,
   next: SessionRecord,
-): Promise<void> {
+): Promise<SessionRecord> {
   const { secondsByBpm, activeSpans } = await tx
     .selectFrom('sessions')
     .leftJoin('sessionHeartRates as rates', 'rates.sessionId', 'id')
@@ -88,71 +93,72 @@ async function saveLeg(
     );
     if (twin) throw conflict('duplicate', `You already have “${twin.title}” at that time`);
   }
-  await rewriteSession(tx, now, before, { ...next, ...athlete.score({ ...next, secondsByBpm }, next.date) });
+  return rewriteSession(tx, now, before, { ...next, ...athlete.score({ ...next, secondsByBpm }, next.date) });
 }
 
-async function audienceAfter(
-  tx: Db,
-  athlete: LockedAthlete,
-  session: SessionRecord,
-  changes: SessionChanges,
-): Promise<string[] | null> {
+/** Null leaves the clubs as they are. */
+async function audienceAfter({ tx, athlete, changes }: Editing, session: SessionRecord): Promise<string[] | null> {
   if (changes.private) return [];
   if (changes.clubIds) return requireOwnClubs(athlete.clubIds, changes.clubIds);
   if (changes.private === undefined || (await sharedClubIds(tx, session.id)).length > 0) return null;
-  return athlete.audienceOf(athlete.clubIds.find((id) => id === session.clubId) ?? athlete.clubIds[0] ?? null);
+  const home = athlete.clubIds.find((id) => id === session.clubId || athlete.clubIds.length === 1);
+  if (!home) throw invalid('clubIds', 'Choose the clubs that see it');
+  return athlete.audienceOf(home);
 }
 
-/** The start, the clubs and the hidden route hold for all legs of a multisport day. The rest is the leg's own. */
+async function editOwnFields(editing: Editing, before: SessionRecord, leg: PackedLeg | null): Promise<SessionRecord> {
+  const { tx, athlete, changes } = editing;
+  const { notes = before.notes, effort = before.effort, indoor = before.indoor } = changes;
+  const measuredHr = await tx
+    .selectFrom('sessionHeartRates')
+    .select('sessionId')
+    .where('sessionId', '=', before.id)
+    .executeTakeFirst();
+  const next = {
+    ...{ ...before, notes, effort, indoor },
+    ...startAfter(athlete, before, changes),
+    ...kindAfter(before, changes),
+    ...(leg && measuredIn(leg, before)),
+    ...(before.hrTyped && { avgHr: before.avgHr, hrTyped: true }),
+    ...typedFigures(before, changes, measuredHr !== undefined),
+  };
+  if (leg) {
+    await replaceRecording(tx, before.id, leg);
+  } else if (!isSameKind(next.sport, before.sport)) {
+    // Without a file to read again, the records of the old sport must not pass for the new one's.
+    await tx.deleteFrom('sessionRecords').where('sessionId', '=', before.id).execute();
+  }
+  return saveLeg(editing, before, { ...next, title: followingTitle(before, next, changes.title) });
+}
+
+/** The start, the clubs and the hidden route hold for all legs of a multisport day. */
+async function editDay(editing: Editing, before: SessionRecord, edited: SessionRecord): Promise<void> {
+  const { tx, now, changes } = editing;
+  const shiftMs = Date.parse(edited.startAt) - Date.parse(before.startAt);
+  const legs: SessionRecord[] = [];
+  for (const leg of await legsOf(tx, edited)) {
+    const { routeHidden = leg.routeHidden } = changes;
+    const moved =
+      leg.id !== edited.id && shiftMs !== 0 && startOf(Date.parse(leg.startAt) + shiftMs, edited.utcOffsetMin);
+    legs.push(
+      moved
+        ? await saveLeg(editing, leg, { ...leg, ...moved, routeHidden })
+        : await rewriteSession(tx, now, leg, { ...leg, routeHidden }),
+    );
+  }
+  const audience = await audienceAfter(editing, edited);
+  if (audience) await setShares(tx, now, legs, audience);
+}
+
 export async function editSession(services: Services, id: string, changes: SessionChanges): Promise<void> {
   const { db, clock } = services;
   const read = await readSession(db, id);
   const leg = await reanalysed(services, read, changes);
-  const now = clock.now();
   await db.transaction().execute(async (tx) => {
-    const athlete = await takeAthlete(tx, read.userId);
+    const editing = { tx, changes, now: clock.now(), athlete: await takeAthlete(tx, read.userId) };
     const before = await readSession(tx, id);
     if (before.fileKey !== read.fileKey) throw conflict('changed', 'This session just got a new file. Save again.');
-    const measured = await tx
-      .selectFrom('sessionHeartRates')
-      .select('sessionId')
-      .where('sessionId', '=', id)
-      .executeTakeFirst();
-    const { notes = before.notes, effort = before.effort, indoor = before.indoor } = changes;
-    const start = startAfter(athlete, before, changes);
-    const next = {
-      ...{ ...before, notes, effort, indoor, ...start, ...kindAfter(before, changes) },
-      ...(leg && measuredIn(leg, before)),
-      ...(before.hrTyped && { avgHr: before.avgHr, hrTyped: true }),
-      ...typedFigures(before, changes, measured !== undefined),
-    };
-    if (leg) await replaceRecording(tx, id, leg);
-    // Without a file to read again, the records of the old sport must not pass for the new one's.
-    else if (!isSameKind(next.sport, before.sport))
-      await tx.deleteFrom('sessionRecords').where('sessionId', '=', id).execute();
-    await saveLeg(tx, now, athlete, before, { ...next, title: followingTitle(before, next, changes.title) });
-
-    const shiftMs = Date.parse(start.startAt) - Date.parse(before.startAt);
-    const legs = await legsOf(tx, next);
-    for (const other of legs.filter((each) => each.id !== before.id && shiftMs !== 0)) {
-      await saveLeg(tx, now, athlete, other, {
-        ...other,
-        ...startOf(Date.parse(other.startAt) + shiftMs, start.utcOffsetMin),
-      });
-    }
-    const { routeHidden } = changes;
-    if (routeHidden !== undefined)
-      await tx
-        .updateTable('sessions')
-        .set({ routeHidden })
-        .where(
-          'id',
-          'in',
-          legs.map((each) => each.id),
-        )
-        .execute();
-    const audience = await audienceAfter(tx, athlete, before, changes);
-    if (audience) await setShares(tx, now, await legsOf(tx, next), audience);
-    await announceChange(tx, athlete.clubIds);
+    await editDay(editing, before, await editOwnFields(editing, before, leg));
+    await announceChange(tx, editing.athlete.clubIds);
   });
 }
