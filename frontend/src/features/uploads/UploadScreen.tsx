@@ -1,13 +1,13 @@
 import { mediaApi } from '@club/core/contract/media';
 import { TRAINING_SPORTS } from '@club/core/training/sports';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useClub } from '@/account';
 import type { ScreenProps } from '@/navigation';
 import { useQueue } from '@/offline';
 import { pickFiles } from '@/platform/files';
-import { Button, Card, Chips, DetailScreen, EmptyState, IconTile, ListRow, Note, Panes, sportOptions } from '@/ui';
+import { Button, Card, Chips, DetailScreen, EmptyState, Note, Panes, sportOptions } from '@/ui';
+import { ScreenLinks } from '@/ui/ScreenLinks';
 import { ExportHelp, WORKOUT_HELP } from './ExportHelp';
 import { useSendFiles } from './send-files';
 import { useUploadState } from './state';
@@ -24,7 +24,7 @@ const OTHER_WAYS = [
 
 export function UploadScreen({ route }: ScreenProps<'Upload'>): ReactElement {
   const plannedSessionId = route.params?.plannedSessionId;
-  const [navigation, club, queue, sendFiles] = [useNavigation(), useClub(), useQueue(mediaApi.upload), useSendFiles()];
+  const [club, queue, sendFiles] = [useClub(), useQueue(mediaApi.upload), useSendFiles()];
   const { results, sport } = useUploadState();
   const waiting = queue.pending.filter(({ input }) => !results.some(({ id }) => id === input.form.id));
 
@@ -67,14 +67,7 @@ export function UploadScreen({ route }: ScreenProps<'Upload'>): ReactElement {
         </Card>
       )}
       <Card>
-        {OTHER_WAYS.map(({ screen, icon, ...row }) => (
-          <ListRow
-            key={screen}
-            {...row}
-            leading={<IconTile icon={icon} />}
-            onPress={() => navigation.navigate(screen)}
-          />
-        ))}
+        <ScreenLinks links={OTHER_WAYS} />
       </Card>
     </>
   );
