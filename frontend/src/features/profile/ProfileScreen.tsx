@@ -21,6 +21,7 @@ import {
   toast,
   type MetricProps,
 } from '@/ui';
+import { ScreenLinks } from '@/ui/ScreenLinks';
 import { DownloadButton } from './DownloadButton';
 import { PreferencesCard } from './PreferencesCard';
 
@@ -125,14 +126,7 @@ export function ProfileScreen(): ReactElement {
       <ClubsCard />
       {club && (
         <Card title="Training">
-          {TRAINING_LINKS.map(({ screen, icon, ...row }) => (
-            <ListRow
-              key={screen}
-              {...row}
-              leading={<IconTile icon={icon} />}
-              onPress={() => navigation.navigate(screen)}
-            />
-          ))}
+          <ScreenLinks links={TRAINING_LINKS} />
         </Card>
       )}
     </>
