@@ -311,12 +311,16 @@ describe('importing', () => {
       `${header}${good}${TUESDAY},chess,30`,
       `${header}02/03/2027,run,30`,
       header + good.repeat(5001),
-      'x'.repeat(2_200_000),
       '\0\xff',
     ];
     const answers = [];
     for (const text of files) answers.push((await send({ confirm: true }, text)).status);
-    expect(answers).toEqual([400, 400, 413, 413, 422]);
+    expect(answers).toEqual([400, 400, 413, 422]);
     expect(await planOf(ann)).toEqual([]);
+  });
+
+  it('refuses a file of more than 2 MB', async () => {
+    const { status, body } = await send({}, 'x'.repeat(2_200_000));
+    expect([status, body.error.message]).toEqual([413, 'A CSV file can be at most 2 MB']);
   });
 });

@@ -54,6 +54,9 @@ export function SessionLinks({ whose, day }: { whose: Whose; day: Day }): ReactE
       {mine &&
         link('create-outline', 'Add a session by hand', () => navigation.navigate('SessionEditor', { date: day }))}
       {mine && link('bandage-outline', 'Ill, injured or away', () => setMarking(true))}
+      {link('list-outline', 'All sessions', () =>
+        navigation.navigate('Sessions', mine ? undefined : { athleteId: whose.id }),
+      )}
       {marking && <AbsenceSheet day={day} onClose={() => setMarking(false)} />}
     </Card>
   );

@@ -1,6 +1,7 @@
 import { wallTimeAt } from '@club/core/calendar/days';
 import { MAX_PAGE_SIZE } from '@club/core/contract/fields';
 import type { PlannedSession } from '@club/core/contract/plans';
+import { sessionApi } from '@club/core/contract/session-detail';
 import { sessionsApi } from '@club/core/contract/sessions';
 import { effortFor, freeStart } from '@club/core/planning/as-planned';
 import { useNavigation } from '@react-navigation/native';
@@ -14,7 +15,7 @@ const NOON_MIN = 720;
 /** The two ways in which an athlete completes a plan: with a file, or without one. */
 export function useCompletion(plan: PlannedSession): { upload(): unknown; tick(): Promise<void> } {
   const [navigation, api, me] = [useNavigation(), useApi(), useMe()];
-  const create = useWrite(sessionsApi.create);
+  const [create, remove] = [useWrite(sessionsApi.create), useWrite(sessionApi.remove)];
   const { id: plannedSessionId, clubId, sport, title, date, durationMin, distanceM } = plan;
   const minuteOfDay = (epochMs: number): number =>
     Math.floor((epochMs - Date.parse(date)) / MINUTE_MS) + me.utcOffsetMin;
@@ -34,9 +35,9 @@ export function useCompletion(plan: PlannedSession): { upload(): unknown; tick()
     async tick() {
       const figures = { durationSec: durationMin * 60, distanceM: distanceM ?? 0, effort: effortFor(plan) };
       const body = { ...figures, plannedSessionId, clubId, sport, title, startAt: await startTime() };
-      const { duplicate } = await create({ body });
+      const { id, duplicate } = await create({ body });
       if (duplicate) return toast('You already have a session at that time');
-      toast('Done as planned');
+      toast('Done as planned', { label: 'Undo', onPress: () => remove({ params: { id } }) });
     },
   };
 }
