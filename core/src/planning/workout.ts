@@ -106,6 +106,13 @@ export function targetText(workout: Workout, gauge: Gauge): string {
   return target ? writeTarget(target, workout.sport, gauge) : workout.targetValue;
 }
 
+/** The target of the first work step that has one, which stands for a workout with steps where there is little room. */
+export function mainTargetText(workout: Workout, gauge: Gauge): string {
+  const main = workout.blocks.flatMap(({ steps }) => steps).find((step) => step.kind === 'work' && step.target);
+  const target = main && parseTarget(main.target, workout.sport);
+  return target ? writeTarget(target, workout.sport, gauge) : targetText(workout, gauge);
+}
+
 /** The workout from start to finish, with its repeats written out. Without steps it is one stretch. */
 export function stretchesOf(workout: Workout, gauge: Gauge): Stretch[] {
   const { sport, blocks, durationMin, distanceM } = workout;

@@ -36,7 +36,7 @@ export function TrainingTab({ route }: TabProps<'Training'>): ReactElement {
   const [navigation, tab] = [useNavigation(), useNavigation<NavigationProp<TabParams, 'Training'>>()];
   const [club, athlete, today, wide, staff] = [useClub(), useAthlete(), useToday(), useWide(), useHoldsRank('staff')];
   const [{ whose, options, choose }, planning, { held }] = [useWhose(), usePlanning(), useHand()];
-  const [span, setSpan] = useState<Span>(wide ? 'month' : 'week');
+  const [span = wide ? 'month' : 'week', setSpan] = useState<Span>();
   const day = daySchema.safeParse(route.params?.date).data ?? today;
   const [month, seesTraining] = [useMonthEntries(whose, day), useSeesTraining(whose)];
   const all = month.data ?? NO_ENTRIES;

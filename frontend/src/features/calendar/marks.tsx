@@ -74,7 +74,7 @@ function Sign({ mark: { sign, hue }, size }: { mark: Mark; size: number }): Reac
 /** On a phone: the sport's sign, with the outcome's beside it. */
 export function SmallMark({ mark }: { mark: Mark }): ReactElement {
   return (
-    <View style={[styles.small, { backgroundColor: useTheme().card }]}>
+    <View style={[styles.small, { backgroundColor: useTheme().card, borderBottomColor: HUES[mark.hue] }]}>
       <Row style={[styles.smallInside, { backgroundColor: tint(mark.hue) }]}>
         <Sign mark={mark} size={16} />
         {mark.outcome && <Icon name={mark.outcome.icon} tone={mark.outcome.hue} size={13} />}
@@ -86,9 +86,10 @@ export function SmallMark({ mark }: { mark: Mark }): ReactElement {
 /** On a wide screen, where there is room for the title. */
 export function TitledMark({ mark }: { mark: Mark }): ReactElement {
   const { title, hue, durationSec, outcome } = mark;
+  const { card, border } = useTheme();
   return (
-    <View style={[styles.titled, { backgroundColor: useTheme().card, borderLeftColor: HUES[hue] }]}>
-      <View style={[styles.titledInside, { backgroundColor: tint(hue) }]}>
+    <View style={[styles.titled, { backgroundColor: card, borderColor: border, borderLeftColor: HUES[hue] }]}>
+      <View style={styles.titledInside}>
         <Text variant="label" numberOfLines={2}>
           {title}
         </Text>
@@ -105,9 +106,9 @@ export function TitledMark({ mark }: { mark: Mark }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  small: { alignSelf: 'stretch', borderRadius: RADIUS.badge, overflow: 'hidden' },
+  small: { alignSelf: 'stretch', borderBottomWidth: 2, borderRadius: RADIUS.badge, overflow: 'hidden' },
   smallInside: { height: 21, gap: 1, justifyContent: 'center' },
-  titled: { borderRadius: RADIUS.badge, borderLeftWidth: 3, overflow: 'hidden' },
+  titled: { borderRadius: RADIUS.badge, borderWidth: 1, borderLeftWidth: 3, overflow: 'hidden' },
   titledInside: { paddingHorizontal: 4, paddingVertical: 3, gap: 1 },
   foot: { gap: 3 },
   duration: { flex: 1, fontSize: 11 },

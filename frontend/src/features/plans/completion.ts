@@ -37,7 +37,7 @@ export function useCompletion(plan: PlannedSession): { upload(): unknown; tick()
       const body = { ...figures, plannedSessionId, clubId, sport, title, startAt: await startTime() };
       const { id, duplicate } = await create({ body });
       if (duplicate) return toast('You already have a session at that time');
-      toast('Done as planned', { label: 'Undo', onPress: () => remove({ params: { id } }) });
+      toast('Done as planned', { label: 'Undo', onPress: () => remove({ params: { id }, query: {} }) });
     },
   };
 }

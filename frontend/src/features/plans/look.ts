@@ -2,7 +2,7 @@ import type { PlannedSession } from '@club/core/contract/plans';
 import type { WorkoutFields } from '@club/core/contract/workouts';
 import { ABSENCE_NAMES, type AbsenceKind, type PhaseKind } from '@club/core/planning/outcome';
 import { NO_GAUGE, type Gauge } from '@club/core/planning/targets';
-import { estimate, targetText } from '@club/core/planning/workout';
+import { estimate, mainTargetText } from '@club/core/planning/workout';
 import { dotted, formatDistance, formatDuration, type Hue, type IconName } from '@/ui';
 
 interface Look {
@@ -53,7 +53,7 @@ export function planMeta(workout: WorkoutFields & { gauge?: Gauge | null }): str
   return dotted(
     formatDuration(durationMin * 60),
     workout.distanceM !== null && formatDistance(workout.distanceM, workout.sport),
-    targetText(workout, gauge),
+    mainTargetText(workout, gauge),
     `Load ${plannedLoad}`,
   );
 }
