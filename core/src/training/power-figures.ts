@@ -47,3 +47,14 @@ export function bestMeanPowers(t: Uint32Array, powerW: Float64Array, elapsedSec:
   const durations = CURVE_DURATIONS_SEC.filter((durationSec) => durationSec <= elapsedSec);
   return durations.map((durationSec) => roundTo(mostWork(t, sums, durationSec) / durationSec, 1));
 }
+
+/** The elapsed second at which the best effort of that length begins. */
+export function bestEffortStart(t: Uint32Array, powerW: Float64Array, durationSec: number): number {
+  const sums = runningSums(powerW);
+  let [most, startSec] = [-1, 0];
+  for (let row = 0, end = 0; row < t.length; row++) {
+    while (end < t.length && t[end]! < t[row]! + durationSec) end++;
+    if (sums[end]! - sums[row]! > most) [most, startSec] = [sums[end]! - sums[row]!, t[row]!];
+  }
+  return startSec;
+}

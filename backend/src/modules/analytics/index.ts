@@ -1,4 +1,2 @@
-import type { Module } from '../../http/route';
-
-export const analyticsModule: Module = { routes: [] };
 export { formsToday } from './loads';
+export { analyticsModule } from './routes';

@@ -1,3 +1,4 @@
+export { sessionAthleteOrCoach } from './access';
 export { absencesOf } from './absences';
 export { plansOf, type AthletePlan } from './athlete-plans';
 export { linkSessionToPlan, sportOfPlan } from './links';

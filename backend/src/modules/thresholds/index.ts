@@ -1,4 +1,3 @@
-import type { Module } from '../../http/route';
-
-export const thresholdsModule: Module = { routes: [] };
+export { rescore } from './rescore';
+export { thresholdsModule } from './routes';
 export { lockAthlete, recordThresholds, thresholdHistory } from './service';

@@ -7,8 +7,9 @@ import {
   type DatedThreshold,
   type Thresholds,
 } from '@club/core/training/thresholds';
-import { invalid } from '../../http/refusal';
+import { conflict, found, invalid } from '../../http/refusal';
 import type { Db } from '../../infra/database/database';
+import { rescoreChangedDays } from './rescore';
 
 export interface ThresholdEntry extends DatedThreshold {
   enteredOn: Day;
@@ -65,6 +66,31 @@ export async function recordThresholds(tx: Db, change: ThresholdChange): Promise
         .doUpdateSet((row) => ({ value: row.ref('excluded.value'), enteredOn: today, enteredBy })),
     )
     .execute();
-  const { maxHr, restingHr } = thresholdsOn(await thresholdHistory(tx, userId), day);
+  const after = await thresholdHistory(tx, userId);
+  const { maxHr, restingHr } = thresholdsOn(after, day);
   if (maxHr && restingHr && restingHr >= maxHr) throw invalid('restingHr', 'Must be below your max heart rate');
+  await rescoreChangedDays(tx, userId, history, after);
+}
+
+export async function removeThreshold(
+  tx: Db,
+  userId: string,
+  { kind, effectiveFrom }: Omit<DatedThreshold, 'value'>,
+): Promise<void> {
+  await lockAthlete(tx, userId);
+  const history = await thresholdHistory(tx, userId);
+  const entry = found(
+    history.find((each) => each.kind === kind && each.effectiveFrom === effectiveFrom),
+    'value',
+  );
+  const after = history.filter((each) => each !== entry);
+  if (!after.some((each) => each.kind === kind))
+    throw conflict('only_value', 'This is the only value. Enter another one first.');
+  await tx
+    .deleteFrom('thresholds')
+    .where('userId', '=', userId)
+    .where('kind', '=', kind)
+    .where('effectiveFrom', '=', effectiveFrom)
+    .execute();
+  await rescoreChangedDays(tx, userId, history, after);
 }
