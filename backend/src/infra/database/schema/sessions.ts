@@ -58,7 +58,7 @@ export const sessionsSql = `
     active_spans jsonb not null,
     laps jsonb not null,
     pool jsonb,
-    outline jsonb,
+    outline json,
     samples bytea not null
   );
 
@@ -153,7 +153,7 @@ export interface SessionsTables {
     activeSpans: Json<AnalysedLeg['activeSpans']>;
     laps: Json<Lap[]>;
     pool: Json<Pool> | null;
-    /** Untrimmed. */
+    /** Untrimmed. As `json` it is read faster than as `jsonb`, and the feed reads it by the page. */
     outline: Json<Position[]> | null;
     /** See `packSamples`. */
     samples: Uint8Array;
