@@ -1,4 +1,4 @@
-import { dayNumber, daysBetween } from '@club/core/calendar/days';
+import { dayFromNumber, dayNumber, daysBetween, type DayRange } from '@club/core/calendar/days';
 import type { PastResult } from '@club/core/contract/results';
 import { formatFinish } from '@club/core/races/results';
 import { formatStopwatch } from '@club/core/text/stopwatch';
@@ -25,6 +25,13 @@ function timeAxis([best, worst]: [number, number]): Axis {
   };
 }
 
+/** Over more than a year, only January and July are ticks, so that months never crowd out the years. */
+function seasonsAxis(range: DayRange): Axis {
+  const days = daysBetween(range.from, range.to);
+  const axis = dayAxis(range, Math.max(3, days / 20));
+  return days > 365 ? { ...axis, ticks: axis.ticks?.filter((tick) => /-0[17]-01$/.test(dayFromNumber(tick))) } : axis;
+}
+
 /** One series of results that have a score, oldest first. */
 export function HistoryChart({ results }: { results: PastResult[] }): ReactElement {
   const cursor = useCursor();
@@ -41,7 +48,7 @@ export function HistoryChart({ results }: { results: PastResult[] }): ReactEleme
       </Text>
       <Chart
         summary={`${seriesName(last)}: ${results.map((result) => `${formatDate(result.day)} ${scoreOf(result)}`).join(', ')}`}
-        x={dayAxis({ from: first.day, to: last.day }, Math.max(3, daysBetween(first.day, last.day) / 20))}
+        x={seasonsAxis({ from: first.day, to: last.day })}
         y={byField ? { domain: [extentOf(ys)[1], 0], format: (percent) => `${percent}%` } : timeAxis(extentOf(ys))}
         scrubbing={{ cursor, xs, dots: [{ ys, hue }] }}
       >
