@@ -10,7 +10,10 @@ async function choose(page, label, ...files) {
 }
 
 test('several files at once each say what became of them', async ({ server, open }) => {
-  const page = await open((await server.newClub()).admin, 'upload');
+  const { admin } = await server.newClub();
+  const slower = gpxFile({ start: '2026-02-01T08:00:00Z', durationSec: 600, speedMps: 2 });
+  await admin.post('/media', fileForm({ kind: 'workout' }, 'slower.gpx', slower));
+  const page = await open(admin, 'upload');
   const run = gpxFile({ name: 'River loop', durationSec: 600 });
   const nameless = gpxFile({ name: 'Mystery', type: '', start: '2026-03-04T08:00:00Z', durationSec: 600 });
   await choose(
@@ -24,6 +27,7 @@ test('several files at once each say what became of them', async ({ server, open
   await expect(shown(page, 'Could not read this file: it is not a FIT, GPX or TCX file')).toBeVisible();
   await expect(shown(page, 'You already had this session')).toBeVisible();
   await expect(shown(page, 'Confirm the sport')).toBeVisible();
+  await expect(shown(page, /new best/)).toBeVisible();
   await button(page, 'Remove bad.fit').click();
   await expect(page.getByText('bad.fit')).toHaveCount(0);
   await shown(page, 'River loop').click();

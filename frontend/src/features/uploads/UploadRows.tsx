@@ -1,9 +1,11 @@
+import { bestsApi } from '@club/core/contract/bests';
 import type { mediaApi } from '@club/core/contract/media';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useToday } from '@/account';
+import { useRead } from '@/api';
 import type { Pending } from '@/offline';
-import { Badge, Bar, formatDay, IconButton, IconTile, Row, RowCard, SessionRow, Text } from '@/ui';
+import { Badge, Bar, counted, formatDay, IconButton, IconTile, Row, RowCard, SessionRow, Text } from '@/ui';
 import type { UploadResult } from './state';
 
 export function PendingUploadRow({
@@ -37,22 +39,27 @@ export function PendingUploadRow({
   );
 }
 
+function BestsBadge({ sessionId }: { sessionId: string }): ReactElement | false {
+  const { data } = useRead(bestsApi.ofSession, { params: { id: sessionId } });
+  const count = data ? data.newPowerBests.length + data.newRecords.length : 0;
+  return count > 0 && <Badge hue="violet" icon="trophy-outline" label={counted(count, 'new best')} />;
+}
+
 export function ResultRows({ result: { fileName, answer } }: { result: UploadResult }): ReactElement {
   const [navigation, today] = [useNavigation(), useToday()];
   const { sessions = [], duplicates = [] } = answer;
   const [duplicateId] = duplicates;
   return (
     <>
-      {sessions.map((session) => {
-        return (
-          <SessionRow key={session.id} session={session} when={formatDay(session.date, today)}>
-            <Row wrap gap="xs">
-              <Badge hue="green" icon="checkmark" label="Added" />
-              {session.sportGuessed && <Badge hue="amber" icon="help-circle-outline" label="Confirm the sport" />}
-            </Row>
-          </SessionRow>
-        );
-      })}
+      {sessions.map((session) => (
+        <SessionRow key={session.id} session={session} when={formatDay(session.date, today)}>
+          <Row wrap gap="xs">
+            <Badge hue="green" icon="checkmark" label="Added" />
+            {session.sportGuessed && <Badge hue="amber" icon="help-circle-outline" label="Confirm the sport" />}
+            <BestsBadge sessionId={session.id} />
+          </Row>
+        </SessionRow>
+      ))}
       {duplicateId && (
         <RowCard
           leading={<IconTile icon="copy-outline" hue="slate" />}

@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { useDelivered } from '@/offline';
 import { useIncomingFiles } from '@/platform/incoming-files';
 import type { LocalFile } from '@/platform/types';
-import { counted, dotted, EmptyState, HUES, RADIUS, SPACE, toast, toastFailure, useTheme } from '@/ui';
+import { counted, EmptyState, HUES, RADIUS, SPACE, toast, toastFailure, useTheme } from '@/ui';
 import { isZipFile, useSendFiles } from './send-files';
 import { useUploadState } from './state';
 
 function announcementOf({ sessions = [] }: Uploaded): string {
   const [first, second] = sessions;
   if (!first) return 'You already had this session, so nothing was added';
-  return dotted(second ? `${counted(sessions.length, 'session')} added` : `${first.title} added`);
+  return second ? `${counted(sessions.length, 'session')} added` : `${first.title} added`;
 }
 
 /** Takes files that arrive from outside the app, and tells what became of each upload, on whatever screen. */
