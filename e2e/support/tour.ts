@@ -34,6 +34,9 @@ export async function tour(as) {
       ['Session', `sessions/${await sessionOf('swim')}`],
       ['SessionEditor', `session-editor?id=${ride}`],
       ['Sessions', 'sessions'],
+      ['PowerCurve', 'power-curve'],
+      ['Records', 'records'],
+      ['Thresholds', 'thresholds'],
       ['PlannedSession', `plans/${plan}`],
       ['Upload', 'upload'],
       ['UploadKey', 'upload-key'],
@@ -56,6 +59,7 @@ export async function tour(as) {
     coach: [
       ['Tabs', 'training'],
       ['Squad', 'squad'],
+      ['SquadPower', 'squad-power'],
       ['ScheduleEditor', `schedule?id=${plan}`],
       ['PlanImport', `plan-import?athleteId=${athlete.id}`],
       ['Library', 'library'],

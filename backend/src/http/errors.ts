@@ -25,6 +25,8 @@ function refusalFor(error: FastifyError): Refusal {
 export function answerWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, field } = refusalFor(error);
   if (status >= 500) request.log.error({ err: error, req: request }, 'request failed');
+  // A client reads no answer until it has sent all, so the rest of a refused upload is let through and dropped.
+  if (!request.raw.complete) request.raw.unpipe().resume();
   const body: ErrorBody = { error: { code, message, field } };
   void reply.code(status).type('application/json').send(body);
 }

@@ -1,10 +1,88 @@
-import type { ReactElement } from 'react';
-import { TabScreen } from '@/account';
+import { analyticsApi, type FormSpan } from '@club/core/contract/analytics';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { AthletePicker, TabScreen, useAthlete, useClub } from '@/account';
+import { useRead } from '@/api';
+import { Button, Card, Loaded, Note, Panes, Row, Segmented, type Option } from '@/ui';
+import { AheadCard, RampAndRisk, TodayCard, Vo2maxCard } from './FormCards';
+import { FormChart } from './FormChart';
+import { FtpOffer } from './FtpOffer';
+import { VolumeCards } from './VolumeCard';
+
+const SPANS: Option<FormSpan>[] = [
+  { value: '90d', label: '90 days' },
+  { value: '6m', label: '6 months' },
+  { value: '1y', label: '1 year' },
+  { value: 'all', label: 'All' },
+];
+
+function AthleteAnalytics({ athleteId, isMe }: { athleteId: string; isMe: boolean }): ReactElement {
+  const navigation = useNavigation();
+  const [span, setSpan] = useState<FormSpan>('90d');
+  const query = useRead(analyticsApi.form, { params: { id: athleteId }, query: { span } }, { keepPrevious: true });
+  return (
+    <Loaded query={query}>
+      {(data) => (
+        <Panes
+          share={0.6}
+          first={
+            <>
+              <TodayCard data={data} />
+              {!data.firstDay && isMe && (
+                <Button
+                  icon="archive-outline"
+                  label="Import your history"
+                  onPress={() => navigation.navigate('ImportHistory')}
+                />
+              )}
+              <Row gap="s">
+                <Button
+                  grow
+                  icon="flash-outline"
+                  label="Power curve"
+                  onPress={() => navigation.navigate('PowerCurve')}
+                />
+                <Button grow icon="trophy-outline" label="Records" onPress={() => navigation.navigate('Records')} />
+              </Row>
+              <Card title="Form over time">
+                <Segmented label="Period" options={SPANS} value={span} onChange={setSpan} />
+                <FormChart data={data} />
+              </Card>
+              <AheadCard data={data} />
+            </>
+          }
+          second={
+            <>
+              <RampAndRisk data={data} />
+              <Vo2maxCard data={data} />
+              <FtpOffer athleteId={athleteId} />
+              <VolumeCards athleteId={athleteId} />
+              <Button
+                icon="speedometer-outline"
+                label="Thresholds and zones"
+                onPress={() => navigation.navigate('Thresholds', isMe ? undefined : { athleteId })}
+              />
+            </>
+          }
+        />
+      )}
+    </Loaded>
+  );
+}
 
 export function AnalyticsTab(): ReactElement {
+  const [club, { id, name, isMe }] = [useClub(), useAthlete()];
   return (
-    <TabScreen caption="" title="Analytics">
-      {null}
+    <TabScreen
+      caption={isMe ? club.name : 'Analytics'}
+      title={isMe ? 'Analytics' : name}
+      actions={club.role !== 'athlete' && <AthletePicker />}
+    >
+      {isMe || club.coaches ? (
+        <AthleteAnalytics key={id} athleteId={id} isMe={isMe} />
+      ) : (
+        <Note text="Only coaches see an athlete’s analytics. An admin can turn on “also coaches” under Members." />
+      )}
     </TabScreen>
   );
 }

@@ -1,3 +1,5 @@
 export { analyticsScreens } from './screens';
 export { AnalyticsTab } from './AnalyticsTab';
 export { FormBadge, RiskBadge } from './badges';
+export { RaceDayBadge, RaceDayForm } from './RaceDayForm';
+export { NewBests, newBestsIn, SessionCurve } from './SessionCurve';

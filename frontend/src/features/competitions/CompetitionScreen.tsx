@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { useMe, useToday } from '@/account';
 import { useRead } from '@/api';
+import { RaceDayForm } from '@/features/analytics';
 import type { ScreenProps } from '@/navigation';
 import {
   Button,
@@ -79,6 +80,7 @@ function Race({ race }: { race: Competition }): ReactElement {
       second={
         <>
           {toCome && entry && <MyEntry race={race} entry={entry} />}
+          {toCome && <RaceDayForm competitionId={race.id} />}
           {phase === 'started' && <ResultsTable race={race} />}
           {phase !== 'proposed' && (phase !== 'started' || race.entrantCount > 0) && <StartList race={race} />}
           <RaceActions race={race} />

@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useAthlete, useClock, useToday } from '@/account';
 import { useReadAll } from '@/api';
+import { RaceDayBadge } from '@/features/analytics';
 import { Card, dotted, formatWallTime, ListRow, SportTile, Text } from '@/ui';
 import { Countdown } from './Countdown';
 
@@ -26,6 +27,7 @@ export function NextRaceCard(): ReactElement | null {
         meta={dotted(formatWallTime(next.startWallTime, today), next.distance, target)}
       />
       <Countdown to={next.date} tone="blue" />
+      <RaceDayBadge competitionId={next.competitionId} userId={next.userId} />
     </Card>
   );
 }

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { useRead } from '@/api';
 import { SessionComments } from '@/features/feed';
 import { PlanComparison } from '@/features/plans';
+import { NewBests, SessionCurve } from '@/features/analytics';
+import { ZonesCard } from '@/ui/ZonesCard';
 import type { ScreenProps } from '@/navigation';
 import { DetailScreen, IconButton, Loaded, Panes, useWide } from '@/ui';
 import { FeedbackCard } from './FeedbackCard';
@@ -18,7 +20,6 @@ import { OwnerActions } from './OwnerActions';
 import { RouteCard } from './RouteCard';
 import { SessionCharts } from './SessionCharts';
 import { StretchBar } from './StretchBar';
-import { ZonesCard } from './ZonesCard';
 
 type Params = ScreenProps<'Session'>['route']['params'];
 
@@ -44,6 +45,7 @@ function Breakdown({ session, focus }: { session: SessionDetail; focus: Focus })
       first={
         <>
           <Overview session={session} />
+          {viewer !== 'mate' && recorded && <NewBests sessionId={id} />}
           {session.legs.length > 1 && <LegsCard session={session} />}
           {!wide && load}
           {!wide && route}
@@ -61,6 +63,7 @@ function Breakdown({ session, focus }: { session: SessionDetail; focus: Focus })
           {wide && load}
           {wide && route}
           {zoneSec && thresholds?.maxHr ? <ZonesCard zoneSec={zoneSec} maxHr={thresholds.maxHr} /> : null}
+          {viewer !== 'mate' && recorded && <SessionCurve sessionId={id} own={viewer === 'owner'} />}
           {viewer !== 'mate' && <PlanComparison sessionId={id} />}
           <FeedbackCard session={session} />
           {viewer === 'owner' && <OwnerActions session={session} />}

@@ -1,7 +1,10 @@
+import { bestsApi } from '@club/core/contract/bests';
 import { mediaApi, type Uploaded } from '@club/core/contract/media';
 import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
 import { use, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useApi } from '@/api';
+import { newBestsIn } from '@/features/analytics';
 import { useDelivered } from '@/offline';
 import { useIncomingFiles } from '@/platform/incoming-files';
 import type { LocalFile } from '@/platform/types';
@@ -18,7 +21,7 @@ function announcementOf({ sessions = [] }: Uploaded): string {
 /** Takes files that arrive from outside the app, and tells what became of each upload, on whatever screen. */
 export function UploadWatcher(): ReactElement | false {
   const [navigation, container, sendFiles] = [useNavigation(), use(NavigationContainerRefContext), useSendFiles()];
-  const { card } = useTheme();
+  const [{ card }, api] = [useTheme(), useApi()];
   const currentRoute = (): { name: string; params?: { plannedSessionId?: string } } | undefined =>
     container?.getCurrentRoute();
 
@@ -30,7 +33,11 @@ export function UploadWatcher(): ReactElement | false {
     useUploadState.setState(({ results }) => ({ results: [result, ...results.filter(({ id }) => id !== result.id)] }));
     const id = answer.sessions?.[0]?.id ?? answer.duplicates?.[0];
     if (!id || currentRoute()?.name === 'Upload') return;
-    toast(announcementOf(answer), { label: 'Open', onPress: () => navigation.navigate('Session', { id }) });
+    const open = { label: 'Open', onPress: () => navigation.navigate('Session', { id }) };
+    const bests = answer.sessions?.length
+      ? api.call(bestsApi.ofSession, { params: { id } }).then(newBestsIn, () => [])
+      : [];
+    void Promise.resolve(bests).then(([best]) => toast(dotted(announcementOf(answer), best), open));
   });
 
   function receive(files: LocalFile[]): void {

@@ -1,7 +1,12 @@
 import { formatStopwatch } from '@club/core/text/stopwatch';
 import { zoneRanges } from '@club/core/training/zones';
 import type { ReactElement } from 'react';
-import { Bar, Card, formatNumber, Row, Stack, Text, type Hue } from '@/ui';
+import { Bar } from './Badge';
+import { Card } from './Card';
+import { formatNumber } from './format';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import type { Hue } from './tokens';
 
 const ZONES: [name: string, hue: Hue][] = [
   ['Recovery', 'slate'],
@@ -17,17 +22,29 @@ function bpmOf(index: number, maxHr: number): string {
   return index === ZONES.length - 1 ? `from ${fromBpm} bpm` : `${fromBpm}–${toBpm} bpm`;
 }
 
-export function ZonesCard({ zoneSec, maxHr }: { zoneSec: number[]; maxHr: number }): ReactElement {
+export const describeZones = (maxHr: number): string =>
+  ZONES.map((_, index) => `Z${index + 1} ${bpmOf(index, maxHr)}`).join(' · ');
+
+/** Without `maxHr` the zones are named but not given in bpm, as for weeks in which it changed. */
+export function ZonesCard({
+  title = 'Heart-rate zones',
+  zoneSec,
+  maxHr,
+}: {
+  title?: string;
+  zoneSec: number[];
+  maxHr?: number;
+}): ReactElement {
   const totalSec = zoneSec.reduce((sum, seconds) => sum + seconds, 0) || 1;
   return (
-    <Card title="Heart-rate zones">
+    <Card title={title}>
       {ZONES.map(([name, hue], index) => {
         const seconds = zoneSec[index] ?? 0;
         return (
           <Stack key={name} gap="xs">
             <Row between gap="s">
               <Text variant="strong">
-                Z{index + 1} {name} <Text variant="meta"> {bpmOf(index, maxHr)}</Text>
+                Z{index + 1} {name} <Text variant="meta"> {maxHr && bpmOf(index, maxHr)}</Text>
               </Text>
               <Text variant="strong" style={{ flexShrink: 0 }}>
                 {formatStopwatch(seconds)} <Text variant="meta"> {formatNumber((100 * seconds) / totalSec)}%</Text>

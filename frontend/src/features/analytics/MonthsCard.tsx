@@ -1,0 +1,73 @@
+import { bestsApi, type CurveFilter } from '@club/core/contract/bests';
+import { KEY_DURATIONS_SEC } from '@club/core/training/curve-grid';
+import { useState, type ReactElement } from 'react';
+import { useRead } from '@/api';
+import { Card, formatMonth, formatNumber, formatShortMonth, Loaded, Segmented, Text } from '@/ui';
+import { Chart, DotMarks, extentOf, LineMark, useCursor, useCursorIndex, type Cursor } from '@/ui/charts';
+import { formatEffort, formatGain, formatPower } from './CurveChart';
+
+export const KEY_OPTIONS = KEY_DURATIONS_SEC.map((seconds, value) => ({ value, label: formatEffort(seconds) }));
+
+interface Trend {
+  months: string[];
+  ys: (number | null)[];
+  perKg: boolean;
+}
+
+function Readout({ months, ys, perKg, cursor }: Trend & { cursor: Cursor }): ReactElement {
+  const index = Math.min(useCursorIndex(cursor) ?? Infinity, months.length - 1);
+  const [value = null, before = null] = [ys[index], ys[index - 1]];
+  const change = value !== null && before !== null ? `, ${formatGain(value - before, perKg)} on the month before` : '';
+  return (
+    <Text variant="strong">
+      {formatMonth(months[index]!)}: {formatPower(value, perKg)}
+      <Text variant="meta">{change}</Text>
+    </Text>
+  );
+}
+
+function TrendChart(trend: Trend): ReactElement {
+  const { months, ys, perKg } = trend;
+  const [cursor, xs] = [useCursor(), months.map((_, index) => index)];
+  if (ys.every((value) => value === null))
+    return <Text tone="muted">No effort of this length in the last two years.</Text>;
+  const [low, high] = extentOf(ys);
+  return (
+    <>
+      <Readout {...trend} cursor={cursor} />
+      <Chart
+        summary={`Best of each month: ${ys.map((value) => formatPower(value, perKg)).join(', ')}`}
+        height={150}
+        x={{ domain: [-0.4, xs.length - 0.6], ticks: xs, format: (index) => formatShortMonth(months[index]!) }}
+        y={{ domain: [low * 0.95, high * 1.03], format: (value) => formatNumber(value, perKg ? 1 : 0) }}
+        scrubbing={{ cursor, xs, dots: [{ ys, hue: 'blue' }] }}
+      >
+        <LineMark xs={xs} ys={ys} hue="blue" />
+        <DotMarks xs={xs} ys={ys} hue="blue" />
+      </Chart>
+    </>
+  );
+}
+
+export function MonthsCard({ athleteId, filter }: { athleteId: string; filter: CurveFilter }): ReactElement {
+  const query = useRead(
+    bestsApi.months,
+    { params: { id: athleteId }, query: { kind: filter.kind, place: filter.place } },
+    { keepPrevious: true },
+  );
+  const [key, setKey] = useState(2);
+  return (
+    <Card title="Month by month">
+      <Segmented label="Duration" options={KEY_OPTIONS} value={key} onChange={setKey} />
+      <Loaded query={query}>
+        {({ months }) => (
+          <TrendChart
+            perKg={filter.perKg}
+            months={months.map(({ month }) => month)}
+            ys={months.map((each) => each[filter.perKg ? 'wattsPerKg' : 'watts'][key] ?? null)}
+          />
+        )}
+      </Loaded>
+    </Card>
+  );
+}
