@@ -69,11 +69,15 @@ export async function sessionBests(db: Db, id: string): Promise<SessionBests> {
 export async function locateEffort(db: Db, id: string, durationSec: number): Promise<{ from: number; to: number }> {
   const recording = await db
     .selectFrom('sessionRecordings')
-    .select('samples')
-    .where('sessionId', '=', id)
+    .innerJoin('sessions', 'id', 'sessionId')
+    .select(['samples', 'elapsedSec'])
+    .where('id', '=', id)
+    .where('elapsedSec', '>=', durationSec)
     .executeTakeFirst();
-  const { t, powerW } = unpackSamples(found(recording, 'effort').samples);
-  const from = bestEffortStart(t, found(powerW, 'effort'), durationSec);
+  const { samples, elapsedSec } = found(recording, 'effort');
+  const { t, powerW } = unpackSamples(samples);
+  // A window that begins after a late pause would run past the end.
+  const from = Math.min(bestEffortStart(t, found(powerW, 'effort'), durationSec), elapsedSec - durationSec);
   return { from, to: from + durationSec };
 }
 

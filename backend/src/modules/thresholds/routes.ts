@@ -51,14 +51,14 @@ export const thresholdsModule: Module = {
     route(thresholdsApi.record, athleteOrCoach, ({ caller, grant, body }, { db, clock }) =>
       db.transaction().execute(async (tx) => {
         const today = dayIn(grant.timeZone, clock.now());
-        await recordThresholds(tx, {
+        const changed = await recordThresholds(tx, {
           userId: grant.id,
           enteredBy: caller.id,
           today,
           effectiveFrom: body.effectiveFrom,
           values: body,
         });
-        await tellAthlete(tx, clock.now(), caller.id, grant.id);
+        if (changed) await tellAthlete(tx, clock.now(), caller.id, grant.id);
       }),
     ),
     route(thresholdsApi.remove, athleteOrCoach, ({ caller, grant, params }, { db, clock }) =>

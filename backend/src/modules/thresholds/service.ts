@@ -46,7 +46,15 @@ function startOf(inForce: ThresholdEntry | undefined, { effectiveFrom, today }: 
   return inForce.enteredOn === today ? inForce.effectiveFrom : today;
 }
 
-export async function recordThresholds(tx: Db, change: ThresholdChange): Promise<void> {
+/** Whether resting heart rate reaches max heart rate on any day. */
+const restsAtMax = (history: DatedThreshold[]): boolean =>
+  history.some(({ effectiveFrom }) => {
+    const { maxHr, restingHr } = thresholdsOn(history, effectiveFrom);
+    return maxHr !== null && restingHr !== null && restingHr >= maxHr;
+  });
+
+/** False when every value was already in force. */
+export async function recordThresholds(tx: Db, change: ThresholdChange): Promise<boolean> {
   const { userId, enteredBy, today, values, effectiveFrom: day = today } = change;
   if (day > today) throw invalid('effectiveFrom', 'Choose today or an earlier day');
   await lockAthlete(tx, userId);
@@ -56,7 +64,7 @@ export async function recordThresholds(tx: Db, change: ThresholdChange): Promise
     if (value === undefined || value === (inForce?.value ?? null)) return [];
     return [{ userId, kind, value, enteredBy, enteredOn: today, effectiveFrom: startOf(inForce, change) }];
   });
-  if (rows.length === 0) return;
+  if (rows.length === 0) return false;
   await tx
     .insertInto('thresholds')
     .values(rows)
@@ -67,9 +75,9 @@ export async function recordThresholds(tx: Db, change: ThresholdChange): Promise
     )
     .execute();
   const after = await thresholdHistory(tx, userId);
-  const { maxHr, restingHr } = thresholdsOn(after, day);
-  if (maxHr && restingHr && restingHr >= maxHr) throw invalid('restingHr', 'Must be below your max heart rate');
+  if (restsAtMax(after)) throw invalid('restingHr', 'Must be below your max heart rate');
   await rescoreChangedDays(tx, userId, history, after);
+  return true;
 }
 
 export async function removeThreshold(
@@ -86,6 +94,8 @@ export async function removeThreshold(
   const after = history.filter((each) => each !== entry);
   if (!after.some((each) => each.kind === kind))
     throw conflict('only_value', 'This is the only value. Enter another one first.');
+  if (restsAtMax(after))
+    throw conflict('heart_rates', 'Without it, resting heart rate would not be below max heart rate.');
   await tx
     .deleteFrom('thresholds')
     .where('userId', '=', userId)
