@@ -37,7 +37,7 @@ module.exports = {
     exclude: '\\.test\\.tsx?$',
     doNotFollow: { path: 'node_modules' },
     tsPreCompilationDeps: true,
-    tsConfig: { fileName: 'frontend/tsconfig.json' },
+    webpackConfig: { fileName: 'scripts/import-aliases.cjs' },
     enhancedResolveOptions: {
       exportsFields: ['exports'],
       conditionNames: ['import', 'require', 'node', 'default', 'types'],

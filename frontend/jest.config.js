@@ -1,4 +1,4 @@
-const TRANSFORMED = '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|@gorhom|d3-|internmap';
+const TRANSFORMED = '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@gorhom|d3-|internmap';
 
 const project = (platform) => ({
   displayName: platform,

@@ -4,7 +4,7 @@ const { require: requireTypeScript } = require('tsx/cjs/api');
 module.exports = async function startDemo() {
   const { buildServer } = await import('../../scripts/build-server.mjs');
   await buildServer();
-  const { startDemoProcess } = requireTypeScript('../../backend/test/process.ts', __filename);
+  const { startDemoProcess } = requireTypeScript('../../backend/test/process.ts', module.filename);
   globalThis.demo = await startDemoProcess();
   process.env.DEMO_URL = globalThis.demo.url;
 };

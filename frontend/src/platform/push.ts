@@ -1,7 +1,5 @@
-import { accountApi } from '@club/core/contract/account';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Api } from '@/api';
 import type { PushService } from './push-service';
 
 const CHANNEL = 'reminders';
@@ -19,7 +17,9 @@ async function permit(): Promise<boolean> {
 }
 
 /** Reminders that the device schedules by itself. Null where it cannot. */
-export function localPushService(api: Api): PushService | null {
+export function localPushService(
+  keepToken: (device: { token: string; platform: 'ios' | 'android' }) => Promise<void>,
+): PushService | null {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -30,8 +30,7 @@ export function localPushService(api: Api): PushService | null {
   });
   return {
     permit,
-    register: (token) =>
-      api.call(accountApi.registerDevice, { body: { token, platform: Platform.OS === 'ios' ? 'ios' : 'android' } }),
+    register: (token) => keepToken({ token, platform: Platform.OS === 'ios' ? 'ios' : 'android' }),
     async schedule({ id, at, title, body }) {
       if (!(await Notifications.getPermissionsAsync()).granted) return;
       await Notifications.scheduleNotificationAsync({

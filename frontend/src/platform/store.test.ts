@@ -1,6 +1,7 @@
 import 'fake-indexeddb/auto';
 import { deviceStore as sqlite } from './store';
-import { deviceStore as indexedDb } from './store.web';
+
+const { deviceStore: indexedDb } = jest.requireActual('./store.web');
 
 describe.each([
   ['SQLite', sqlite],

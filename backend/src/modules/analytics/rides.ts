@@ -53,14 +53,12 @@ export async function ridesOf(
   const rides = new Map(userIds.map((userId) => [userId, [] as Ride[]]));
   const histories = new Map(userIds.map((userId) => [userId, weights.filter((entry) => entry.userId === userId)]));
   for (const { userId, id, date, watts } of rows) {
-    rides
-      .get(userId)
-      ?.push({
-        sessionId: id,
-        date,
-        watts,
-        weightKg: entryOn(histories.get(userId)!, 'weightKg', date)?.value ?? null,
-      });
+    rides.get(userId)?.push({
+      sessionId: id,
+      date,
+      watts,
+      weightKg: entryOn(histories.get(userId)!, 'weightKg', date)?.value ?? null,
+    });
   }
   return rides;
 }

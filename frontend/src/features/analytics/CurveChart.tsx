@@ -30,10 +30,9 @@ interface CurveChartProps {
   cursor: Cursor;
   perKg?: boolean;
   height?: number;
-  onTap?: (index: number) => void;
 }
 
-export function CurveChart({ lines, cursor, perKg = false, height = 260, onTap }: CurveChartProps): ReactElement {
+export function CurveChart({ lines, cursor, perKg = false, height = 260 }: CurveChartProps): ReactElement {
   const [own] = lines;
   const xs = CURVE_DURATIONS_SEC.slice(0, Math.max(2, ...lines.map((line) => line.values.length)));
   const keys = KEY_INDEXES.filter((index) => index < own.values.length);
@@ -52,7 +51,7 @@ export function CurveChart({ lines, cursor, perKg = false, height = 260, onTap }
           domain: extentOf([0], ...lines.map((line) => line.values)),
           format: (value) => formatNumber(value, value % 1 ? 1 : 0),
         }}
-        scrubbing={{ cursor, xs, onTap, dots: lines.map(({ values, hue }) => ({ ys: values, hue })) }}
+        scrubbing={{ cursor, xs, dots: lines.map(({ values, hue }) => ({ ys: values, hue })) }}
       >
         {lines.slice(1).map(({ values, hue, dashed }, index) => (
           <LineMark key={index} xs={xs} ys={values} hue={hue} dashed={dashed} width={1.5} />

@@ -15,6 +15,7 @@ import {
   Metric,
   MetricGrid,
   Row,
+  Stack,
   Text,
 } from '@/ui';
 import { FormBadge, FRESHNESS, RiskBadge } from './badges';
@@ -132,15 +133,17 @@ export function AheadCard({ data: { ahead } }: Props): ReactElement | false {
         }
       >
         {sundays.map(({ date, tsb, rampRate, rampFlagged, injuryRisk }) => (
-          <Row key={date} wrap gap="s">
+          <Stack key={date} gap="xs">
             <Text variant="strong">Sun {formatShortDay(date)}</Text>
-            <FormBadge tsb={tsb} />
-            <Badge
-              hue={rampFlagged ? 'red' : 'slate'}
-              label={`Ramp ${formatSigned(rampRate, 1)}${rampFlagged ? ', too fast' : ''}`}
-            />
-            {injuryRisk && <RiskBadge named risk={injuryRisk} />}
-          </Row>
+            <Row wrap gap="xs">
+              <FormBadge tsb={tsb} />
+              <Badge
+                hue={rampFlagged ? 'red' : 'slate'}
+                label={`Ramp ${formatSigned(rampRate, 1)}${rampFlagged ? ', too fast' : ''}`}
+              />
+              {injuryRisk && <RiskBadge named risk={injuryRisk} />}
+            </Row>
+          </Stack>
         ))}
       </Card>
     )

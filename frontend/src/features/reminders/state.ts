@@ -1,3 +1,4 @@
+import { accountApi } from '@club/core/contract/account';
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import { useApi } from '@/api';
@@ -24,5 +25,5 @@ export function setWanted(wanted: boolean): Promise<void> {
 
 export function usePushService(): PushService | null {
   const api = useApi();
-  return useMemo(() => localPushService(api), [api]);
+  return useMemo(() => localPushService((body) => api.call(accountApi.registerDevice, { body })), [api]);
 }

@@ -48,7 +48,7 @@ export function Chart({
   const xTicks = spacedTicks(
     candidates,
     x,
-    12 + LETTER_PX * Math.max(0, ...candidates.map((tick) => xAxis.format(tick).length)),
+    8 + LETTER_PX * Math.max(0, ...candidates.map((tick) => xAxis.format(tick).length)),
   );
   const labelCentre = (tick: number): number => Math.min(x(tick), width - (LETTER_PX * xAxis.format(tick).length) / 2);
 
