@@ -93,6 +93,7 @@ test('a group’s week is copied across a clock change, and two outcomes reach t
   await button(anns, 'Done as planned').click();
   await expect(dayCell(anns, today)).toHaveAccessibleName(/Easy run \(Done, on target\)/);
   const bens = await open(ben, 'training');
+  await expect(dayCell(bens, today)).toHaveAccessibleName(/Easy run/);
   await dayCell(bens, today).click();
   await button(bens, 'Skip').click();
   await radio(bens, 'Sore').click();

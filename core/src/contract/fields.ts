@@ -43,11 +43,6 @@ export const whole = (min: number, max: number): z.ZodNumber => decimal(min, max
 /** In a query string, where everything arrives as text. */
 export const queryNumber = (schema: z.ZodNumber) => z.coerce.number<number>().pipe(schema);
 export const queryFlag = z.union([z.boolean(), z.stringbool()]);
-export const queryList = <T extends z.ZodType>(item: T, max: number) =>
-  z.preprocess(
-    (value: z.input<T>[] | string) => (typeof value === 'string' ? value.split(',') : value),
-    z.array(item).max(max),
-  );
 
 export const MAX_PAGE_SIZE = 100;
 

@@ -119,7 +119,6 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 export const planImportFields = z
   .object({ ...assigneeShape, dateOrder: z.enum(DATE_ORDERS).optional(), confirm: queryFlag.default(false) })
   .refine(isOneAssignee, ONE_ASSIGNEE);
-export type PlanImportFields = z.infer<typeof planImportFields>;
 
 export const planImport = planBatch.extend({
   errors: z.array(z.object({ row: z.number(), message: z.string() })),

@@ -69,7 +69,6 @@ export const resultEntry = z
     if (place && fieldSize && place > fieldSize) refuse('place', 'Larger than the field');
     if (place && categoryPlace && categoryPlace > place) refuse('categoryPlace', 'Behind the overall place');
   });
-export type ResultEntry = z.infer<typeof resultEntry>;
 
 const resultKey = z.object({ userId: id, distance: distanceName });
 const resultChanges = z.object({
