@@ -23,8 +23,9 @@ export function mergeCurves<Ride extends RideCurve>(rides: readonly Ride[], perK
   const holders: Ride[] = [];
   for (const ride of rides) {
     const divisor = perKg ? ride.weightKg : 1;
-    for (let index = 0; divisor && index < packedLength(ride.watts); index++) {
-      const score = packedWatts(ride.watts, index) / divisor;
+    if (!divisor) continue;
+    for (let index = 0, { watts } = ride, length = packedLength(watts); index < length; index++) {
+      const score = packedWatts(watts, index) / divisor;
       if (score > scores[index]!) [scores[index], holders[index]] = [score, ride];
     }
   }
