@@ -21,7 +21,8 @@ function createOffline(userId: string, api: Api): Offline {
   const deliveryListeners: Offline['deliveryListeners'] = new Set();
   const tabs = otherTabs(`outbox of ${userId}`);
   async function onDelivered(write: StoredWrite, answer: unknown): Promise<void> {
-    if (!write.dropped) deliveryListeners.forEach((listener) => listener(write, answer));
+    // Each on its own, so that a listener's fault cannot make a saved write look unsent.
+    if (!write.dropped) deliveryListeners.forEach((listener) => queueMicrotask(() => listener(write, answer)));
     saved.tell();
     await refreshBriefly(queries);
   }

@@ -8,7 +8,7 @@ import { newBestsIn } from '@/features/analytics';
 import { useDelivered } from '@/offline';
 import { useIncomingFiles } from '@/platform/incoming-files';
 import type { LocalFile } from '@/platform/types';
-import { counted, EmptyState, HUES, RADIUS, SPACE, toast, toastFailure, useTheme } from '@/ui';
+import { counted, dotted, EmptyState, HUES, RADIUS, SPACE, toast, toastFailure, useTheme } from '@/ui';
 import { isZipFile, useSendFiles } from './send-files';
 import { useUploadState } from './state';
 
