@@ -64,7 +64,7 @@ test('an admin changes a role, removes the member and allows them back', async (
   await button(page, 'Remove from club').click();
   await button(page, 'Remove').click();
   await page.getByRole('radio', { name: 'Removed' }).click();
-  await button(page, 'Allow Ida Moss back').click();
+  await button(page, 'Allow back: Ida Moss').click();
   await expect(shown(page, 'Ida Moss can join again')).toBeVisible();
   expect(await ida.post('/clubs/join', { inviteCode: club.inviteCode })).toMatchObject({ role: 'athlete' });
 });

@@ -126,7 +126,7 @@ test('groups, past winners, filters, the export and staying out', async ({ serve
   await expect(button(page, /Juniors 1 h 30 min 3 h in all · 2 of 2 active/)).toBeVisible();
   await expect(page.getByRole('img', { name: /^Your place, week by week.*1st, none, 3rd$/ })).toBeVisible();
   await button(page, /^Cat 24 Feb – 2 Mar 2025/).click();
-  await expect(button(page, 'Podium: Cat, 1st')).toBeVisible();
+  await expect(button(page, /^Cat 1st/)).toBeVisible();
   for (let week = 0; week < 2; week++) await button(page, 'Next week').click();
 
   await button(page, 'Filters and export').click();

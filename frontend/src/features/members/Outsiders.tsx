@@ -53,7 +53,7 @@ export function RemovedRow({ member: { clubId, userId, name, email } }: { member
       leading={<Avatar name={name} />}
       title={name}
       meta={email ?? undefined}
-      action={<Button label="Allow back" spokenLabel={`Allow ${name} back`} onPress={allow} />}
+      action={<Button label="Allow back" spokenLabel={`Allow back: ${name}`} onPress={allow} />}
     />
   );
 }

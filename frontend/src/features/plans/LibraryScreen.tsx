@@ -42,7 +42,7 @@ function WorkoutCard({ workout }: { workout: StoredWorkout }): ReactElement {
           grow
           icon="calendar-outline"
           label="Put on a day"
-          spokenLabel={`Put ${title} on a day`}
+          spokenLabel={`Put on a day: ${title}`}
           onPress={plan}
         />
         <IconButton

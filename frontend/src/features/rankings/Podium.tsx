@@ -37,7 +37,7 @@ function Step({
 }): ReactElement {
   const { userId, name, place, value } = row;
   return (
-    <Touchable aria-label={`Podium: ${name}, ${ordinal(place)}`} onPress={() => onOpen(userId)} style={styles.column}>
+    <Touchable onPress={() => onOpen(userId)} style={styles.column}>
       <View style={[styles.ring, { backgroundColor: useTheme().card, borderColor: RINGS[place - 1] }]}>
         <Avatar name={name} size={place === 1 ? 42 : 34} />
       </View>
