@@ -123,5 +123,5 @@ test('a coach imports a plan after answering about its dates, and gives a sessio
   await expect(shown(page, 'Write a target such as')).toBeVisible();
   await field(page, 'Step 2.1 target').fill('110%');
   await button(page, 'Save').click();
-  await expect(shown(page, /^35 min · 110% FTP · Load \d+$/)).toBeVisible();
+  await expect(shown(page, /^35\smin · 110% FTP · Load\s\d+$/)).toBeVisible();
 });

@@ -86,8 +86,12 @@ export const counted = (count: number, one: string, many = `${one}s`): string =>
 export const ordinal = (place: number): string =>
   `${place}${(Math.floor(place / 10) % 10 !== 1 && ['', 'st', 'nd', 'rd'][place % 10]) || 'th'}`;
 
-/** Joins what is present with a middle dot, for meta lines. */
-export const dotted = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
+const BEFORE_UNIT = /(\d) (?=(?:h|min|s|km|m|bpm|W|kcal|kg|g)\b|\/(?:km|100))/g;
+const BEFORE_FIGURE = /\b(Load|\d\sh) (?=\d)/g;
+
+/** Joins what is present with a middle dot, for meta lines. No line breaks between a figure and its unit. */
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ').replace(BEFORE_UNIT, '$1\u00a0').replace(BEFORE_FIGURE, '$1\u00a0');
 
 export const sportOptions = <S extends AnySport>(sports: readonly S[]): Option<S>[] =>
   sports.map((sport) => ({ value: sport, label: SPORT_NAMES[sport], sport }));
