@@ -41,6 +41,7 @@ export async function tour(as) {
       ['Upload', 'upload'],
       ['UploadKey', 'upload-key'],
       ['ImportHistory', 'import'],
+      ['ImportReport', `import/${await first('/imports')}`],
       ['Thread', `threads/${await first(`${club}/feed?filter=opinions`)}`],
       ['Compose', 'compose'],
       ['Inbox', 'inbox'],

@@ -15,6 +15,7 @@ import {
   formatNumber,
   formatRange,
   RADIUS,
+  Icon,
   Row,
   Segmented,
   SPACE,
@@ -27,7 +28,7 @@ import {
   weeksOfMonth,
 } from '@/ui';
 import { entriesIn, entriesOn, type Entries } from './entries';
-import { marksOf, planMark, SmallMark, spokenMarks, TitledMark } from './marks';
+import { marksOf, planMark, SmallMark, spokenMarks, spokenTitledMarks, TitledMark } from './marks';
 import { useDrag } from './use-drag';
 
 export type Span = 'week' | 'month';
@@ -91,7 +92,7 @@ export function Calendar({ entries, chosen, span, onSpan, onChoose, onPressDay, 
         today={today}
         chosen={day === (drag ? drag.over : chosen)}
         outside={monthly && monthStart(day) !== monthStart(chosen)}
-        summary={spokenMarks(marks)}
+        summary={wide ? spokenTitledMarks(Number(day.slice(8)), marks) : spokenMarks(marks)}
         onPress={() => onPressDay(day)}
       >
         {wide
@@ -105,7 +106,7 @@ export function Calendar({ entries, chosen, span, onSpan, onChoose, onPressDay, 
               </View>
             ))
           : marks.slice(0, MOST_SMALL_MARKS).map((mark) => <SmallMark key={mark.id} mark={mark} />)}
-        {!wide && marks.length > MOST_SMALL_MARKS && <Text variant="label">+{marks.length - MOST_SMALL_MARKS}</Text>}
+        {!wide && marks.length > MOST_SMALL_MARKS && <Icon name="ellipsis-horizontal" tone="muted" size={14} />}
       </DayCell>
     );
   }

@@ -63,6 +63,15 @@ export const marksOf = ({ absences, starts, plans, sessions, events }: Entries):
 export const spokenMarks = (marks: Mark[]): string =>
   marks.map(({ title, outcome }) => (outcome ? `${title} (${outcome.label})` : title)).join(', ');
 
+const shortDuration = ({ durationSec }: Mark): string =>
+  durationSec ? formatDuration(durationSec).replace(/ h (\d\d) min/, ' h $1') : '';
+
+/** A wide cell's words just as they stand on screen, so that voice control finds it, and then the outcomes. */
+export function spokenTitledMarks(dayOfMonth: number, marks: Mark[]): string {
+  const words = marks.map((mark) => `${mark.title} ${shortDuration(mark)}`).join(', ');
+  return words && `${dayOfMonth}: ${words}. ${spokenMarks(marks.filter((mark) => mark.outcome))}`;
+}
+
 function Sign({ mark: { sign, hue }, size }: { mark: Mark; size: number }): ReactElement {
   return 'sport' in sign ? (
     <SportIcon sport={sign.sport} size={size} />
@@ -85,7 +94,7 @@ export function SmallMark({ mark }: { mark: Mark }): ReactElement {
 
 /** On a wide screen, where there is room for the title. */
 export function TitledMark({ mark }: { mark: Mark }): ReactElement {
-  const { title, hue, durationSec, outcome } = mark;
+  const { title, hue, outcome } = mark;
   const { card, border } = useTheme();
   return (
     <View style={[styles.titled, { backgroundColor: card, borderColor: border, borderLeftColor: HUES[hue] }]}>
@@ -96,7 +105,7 @@ export function TitledMark({ mark }: { mark: Mark }): ReactElement {
         <Row gap="none" style={styles.foot}>
           <Sign mark={mark} size={14} />
           <Text variant="meta" numberOfLines={1} style={styles.duration}>
-            {durationSec ? formatDuration(durationSec).replace(/ h (\d\d) min/, ' h $1') : ''}
+            {shortDuration(mark)}
           </Text>
           {outcome && <Icon name={outcome.icon} tone={outcome.hue} size={14} />}
         </Row>
