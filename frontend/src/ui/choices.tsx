@@ -171,7 +171,7 @@ const styles = StyleSheet.create({
   thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.s, borderRadius: RADIUS.control - 3 },
   scroll: { flexGrow: 0, flexShrink: 0 },
   chips: { columnGap: SPACE.s },
-  chipTarget: { minHeight: TOUCH, maxWidth: 280, justifyContent: 'center' },
+  chipTarget: { minHeight: TOUCH, maxWidth: 220, justifyContent: 'center' },
   chip: {
     minHeight: 36,
     minWidth: TOUCH,

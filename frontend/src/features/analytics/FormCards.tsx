@@ -24,7 +24,7 @@ import { EXPLANATIONS } from './explanations';
 type Props = { data: Analytics };
 const HALF = { flex: 1 };
 
-export function TodayCard({ data: { today, firstDay } }: Props): ReactElement {
+export function TodayCard({ data: { today } }: Props): ReactElement {
   const { name, sentence } = FRESHNESS[freshnessOf(today.tsb)];
   const look = { tone: 'onSolid', large: true } as const;
   return (
@@ -38,9 +38,9 @@ export function TodayCard({ data: { today, firstDay } }: Props): ReactElement {
         ]}
       />
       <Text tone="onSolid">
-        {firstDay
+        {today.ctl >= 0.5
           ? `${name}. ${sentence}`
-          : 'These start with the first session. Importing a history shows true fitness from the first day.'}
+          : 'There is no recent load yet. These grow from sessions with power, heart rate or a rated effort.'}
       </Text>
     </Card>
   );

@@ -135,7 +135,9 @@ export function PowerCurveScreen(): ReactElement {
               icon="flash-outline"
               title="No power in this period"
               message="Choose a longer period or another filter, or upload a session from a power meter or smart trainer."
-            />
+            >
+              {period !== 'all' && <Button label="Show all time" onPress={() => setPeriod('all')} />}
+            </EmptyState>
           )
         }
       </Loaded>

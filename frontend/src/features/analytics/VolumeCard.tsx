@@ -96,7 +96,15 @@ export function VolumeCards({ athleteId }: { athleteId: string }): ReactElement 
     <>
       <Card title="Week by week">
         <Segmented label="Measure" options={MEASURES} value={chosen} onChange={choose} />
-        <Loaded query={query}>{(weeks) => <WeekBars {...weeks} measure={measure} />}</Loaded>
+        <Loaded query={query}>
+          {(weeks) =>
+            weeks.totals.length > 0 ? (
+              <WeekBars {...weeks} measure={measure} />
+            ) : (
+              <Text tone="muted">No session in the last 12 weeks.</Text>
+            )
+          }
+        </Loaded>
       </Card>
       {sum(zoneSec) > 0 && <ZonesCard title="Time in zones, 12 weeks" zoneSec={zoneSec} />}
     </>
