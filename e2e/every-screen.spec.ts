@@ -41,7 +41,7 @@ for (const [look, options] of Object.entries({
           {
             address: new URL(page.url()).pathname,
             failed: await page.getByText('Could not show this').count(),
-            axe: grave.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
+            axe: grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)),
             spilling: await page.evaluate(spillingText),
             errors: page.errors.splice(0),
           },

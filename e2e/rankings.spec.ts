@@ -97,7 +97,7 @@ test('one’s own row is in view from beyond the first page, which scrolls on to
     mates.map((mate, index) => train(mate, club, '2025-03-10T08:00:00Z', { durationSec: 600 + index * 60 })),
   );
   const page = await open(club.admin, WEEK);
-  await expect(button(page, 'You are 53rd with 0 min. 10 min behind 52nd')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, '53rd You 0 min 10 min behind 52nd')).toBeInViewport({ ratio: 1 });
   await page.mouse.move(200, 600);
   await expect(async () => {
     await page.mouse.wheel(0, 1500);

@@ -57,8 +57,8 @@ export function AthleteRow({ row, metric, most, own, onOpen }: AthleteRowProps):
     ordinal(place),
     name,
     formatValue(metric, value),
+    gained && `${counted(Math.abs(gained), 'place')} ${gained > 0 ? 'up' : 'down'}`,
     ...bySport.map((part) => `${SPORT_NAMES[part.sport]} ${formatValue(metric, part.value)}`),
-    gained && `${gained > 0 ? 'up' : 'down'} ${counted(Math.abs(gained), 'place')}`,
     byHand && 'includes time entered by hand',
   ];
   return (

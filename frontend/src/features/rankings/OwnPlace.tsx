@@ -22,7 +22,7 @@ export function OwnPlace({ board, onOpen }: { board: Board; onOpen: (userId: str
   if (!me) return null;
   const [place, value, gap] = [ordinal(me.place), formatValue(metric, me.value), gapSentence(metric, me)];
   return (
-    <Touchable aria-label={`You are ${place} with ${value}. ${gap}`} onPress={() => onOpen(me.userId)} style={look}>
+    <Touchable onPress={() => onOpen(me.userId)} style={look}>
       <Stack align="center" style={styles.place}>
         <Text variant="strong" tone="onSolid">
           {place}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE, Text, tint } from '@/ui';
+import { ordinal, RADIUS, SPACE, Text, tint } from '@/ui';
 import { MEDAL_HUES } from './Podium';
 
 /** A place, on its medal's tint where it has `earned` one. */
@@ -8,8 +8,8 @@ export function PlaceMark({ place, earned }: { place: number; earned: boolean })
   const hue = earned ? MEDAL_HUES[place] : undefined;
   return (
     <View style={[styles.mark, hue && { backgroundColor: tint(hue) }]}>
-      <Text variant="heading" tone={hue ?? (earned ? 'text' : 'muted')} style={styles.number}>
-        {place}
+      <Text variant="strong" tone={hue ?? (earned ? 'text' : 'muted')} style={styles.number}>
+        {ordinal(place)}
       </Text>
     </View>
   );
@@ -17,7 +17,7 @@ export function PlaceMark({ place, earned }: { place: number; earned: boolean })
 
 const styles = StyleSheet.create({
   mark: {
-    minWidth: 36,
+    minWidth: 40,
     minHeight: 36,
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.control,
