@@ -5,7 +5,11 @@ import { openApp, untilSettled, WIDE } from './support/browser';
 import { tour } from './support/tour';
 
 let demo;
-test.beforeAll(async () => void (demo = await startDemoProcess()));
+test.beforeAll(async () => {
+  test.setTimeout(600_000);
+  demo = await startDemoProcess();
+  await demo.printed('complete', 500);
+});
 test.afterAll(() => demo.stop());
 
 /** Text that reaches past the side of the window, other than inside something that scrolls sideways. */

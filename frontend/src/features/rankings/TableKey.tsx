@@ -1,8 +1,7 @@
 import type { RankingRow } from '@club/core/contract/rankings';
 import { SPORT_NAMES, TRAINING_SPORTS } from '@club/core/training/sports';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
-import { Explain, Icon, Row, SPACE, SPORT_LOOK, Text } from '@/ui';
+import { Explain, Icon, Row, SPORT_LOOK, Text } from '@/ui';
 import { Legend } from '@/ui/charts';
 
 const RULES = [
@@ -16,7 +15,7 @@ export function TableKey({ rows }: { rows: RankingRow[] }): ReactElement {
   const sports = TRAINING_SPORTS.filter((sport) => present.has(sport));
   return (
     <Row gap="s">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ gap: SPACE.m }}>
+      <Row grow wrap gap="xs">
         <Legend items={sports.map((sport) => ({ label: SPORT_NAMES[sport], hue: SPORT_LOOK[sport].hue }))} />
         {rows.some((row) => row.byHand) && (
           <Row gap="xs">
@@ -24,7 +23,7 @@ export function TableKey({ rows }: { rows: RankingRow[] }): ReactElement {
             <Text variant="meta">By hand</Text>
           </Row>
         )}
-      </ScrollView>
+      </Row>
       <Explain title="What counts" text={RULES} />
     </Row>
   );

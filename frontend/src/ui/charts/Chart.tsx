@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
   label: { position: 'absolute', fontSize: 11 },
   y: { left: 0, width: MARGIN.left - 5, textAlign: 'right' },
   x: { bottom: 0, width: LABEL_PX },
-  legend: { columnGap: 12, rowGap: 2 },
+  legend: { flexShrink: 1, columnGap: 12, rowGap: 2 },
 });
