@@ -82,6 +82,7 @@ test('an athlete leaves, and the last admin names a successor to step down or le
   await expect(shown(athlete, 'Find your club')).toBeVisible();
 
   const founder = await open(club.admin, `members/${club.admin.id}`);
+  await founder.waitForLoadState('networkidle');
   await founder.getByRole('radio', { name: 'Coach', exact: true }).click();
   await button(founder, 'Save').click();
   await button(founder, /^Ida/).click();

@@ -8,7 +8,7 @@ import { SuccessorSheet, useSuccession } from './SuccessorSheet';
 /** Leaves the active club. Its last admin names a successor on the way. */
 export function LeaveClubButton(): ReactElement {
   const [club, me, end] = [useClub(), useMe(), useWrite(clubsApi.removeMember)];
-  const { isLastMember, needsSuccessor } = useSuccession(club);
+  const { known, isLastMember, needsSuccessor } = useSuccession(club);
   const [naming, setNaming] = useState(false);
 
   async function leave(): Promise<void> {
@@ -25,7 +25,7 @@ export function LeaveClubButton(): ReactElement {
 
   return (
     <>
-      <Button kind="plain" hue="red" icon="exit-outline" label="Leave club" onPress={ask} />
+      <Button kind="plain" hue="red" icon="exit-outline" label="Leave club" disabled={!known} onPress={ask} />
       {naming && (
         <SuccessorSheet club={club} action="Hand over and leave" onNamed={leave} onClose={() => setNaming(false)} />
       )}

@@ -13,9 +13,10 @@ function useOtherMembers(club: MyClub): Membership[] | undefined {
 }
 
 /** Whether the club would be left empty, or with members but no admin, if the user stepped away. */
-export function useSuccession(club: MyClub): { isLastMember: boolean; needsSuccessor: boolean } {
+export function useSuccession(club: MyClub): { known: boolean; isLastMember: boolean; needsSuccessor: boolean } {
   const others = useOtherMembers(club);
   return {
+    known: others !== undefined,
     isLastMember: others?.length === 0,
     needsSuccessor: club.role === 'admin' && !!others?.length && others.every((member) => member.role !== 'admin'),
   };
