@@ -111,7 +111,6 @@ export class Outbox {
       clearTimeout(this.retry);
       try {
         await this.around.tabs.alone(() => this.sendAll());
-        this.retryMs = FIRST_RETRY_MS;
       } catch {
         if (this.running) this.retry = setTimeout(() => void this.flush(), this.retryMs);
         this.retryMs = Math.min(this.retryMs * 2, LONGEST_RETRY_MS);
@@ -125,6 +124,8 @@ export class Outbox {
       const next = (await this.around.store.list<StoredWrite>(this.prefix)).find((write) => write.refusal === null);
       if (!next) return;
       await this.send(next.id).finally(() => this.state.setState({ sending: null }));
+      // The server answers again, so the next fault does not inherit the long wait of an earlier outage.
+      this.retryMs = FIRST_RETRY_MS;
     }
   }
 
