@@ -13,20 +13,12 @@ export interface Scrubbing {
   dots?: { ys: readonly (number | null)[]; hue: Hue }[];
   /** Called while dragging, with the indexes where the drag began and where it is now. */
   onDrag?: (from: number, to: number) => void;
-  onTap?: (index: number) => void;
 }
 
 const DRAG_PX = 8;
 
 /** The cursor over a chart, for touch, mouse and arrow keys. */
-export function Scrubber({
-  cursor,
-  xs,
-  dots = [],
-  onDrag,
-  onTap,
-  summary,
-}: Scrubbing & { summary: string }): ReactElement {
+export function Scrubber({ cursor, xs, dots = [], onDrag, summary }: Scrubbing & { summary: string }): ReactElement {
   const { x, y, top, bottom } = usePlot();
   const { muted, card } = useTheme();
   const index = useCursorIndex(cursor);
@@ -47,7 +39,6 @@ export function Scrubber({
   function onKeyDown({ key, shiftKey }: { key: string; shiftKey: boolean }): void {
     const step = { ArrowLeft: -1, ArrowRight: 1 }[key];
     if (step) moveTo((index ?? xs.length - 1) + step * (shiftKey ? 10 : 1));
-    if (key === 'Enter' && index !== null) onTap?.(index);
   }
 
   const at = index === null ? undefined : xs[index];
@@ -62,7 +53,6 @@ export function Scrubber({
       onStartShouldSetResponder={() => xs.length > 0}
       onResponderGrant={begin}
       onResponderMove={move}
-      onResponderRelease={() => !gesture.current.dragging && onTap?.(indexAt(gesture.current.startPx))}
       onResponderTerminationRequest={() => !gesture.current.dragging}
       onPointerMove={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && moveTo(indexAt(nativeEvent.offsetX))}
     >
